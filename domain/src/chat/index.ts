@@ -1,0 +1,2 @@
+export * from './chatRequest';
+export * from './message';

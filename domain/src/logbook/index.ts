@@ -1,0 +1,2 @@
+export * from './caseEntry';
+export * from './certificationGoal';
