@@ -1,0 +1,16 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns Playwright's options for the browser at CHROMIUM_PATH, or else the first one on PATH. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find((path) => existsSync(path));
+  if (!executablePath) throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}; set CHROMIUM_PATH`);
+  return { executablePath, args: ['--disable-gpu', '--font-render-hinting=none'] };
+}

@@ -1,0 +1,3 @@
+import type { SeedAccount } from './seedAccount';
+
+export async function seedCases(_account: SeedAccount): Promise<void> {}

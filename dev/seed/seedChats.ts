@@ -1,0 +1,3 @@
+import type { SeedAccount } from './seedAccount';
+
+export async function seedChats(_account: SeedAccount): Promise<void> {}

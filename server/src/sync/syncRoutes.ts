@@ -1,0 +1,30 @@
+import { MAX_PUSH_BYTES, syncRequestSchema, syncResponseSchema } from '@primed/domain';
+import { getTimestamp } from '../clock';
+import type { Dependencies, Server } from '../dependencies';
+import { pullRecords } from './pullRecords';
+import { pushRecords } from './pushRecords';
+import { createServerDataSchemas, validateRecords } from './validateRecords';
+
+export function registerSyncRoutes(server: Server, { database, clock, settings }: Dependencies): void {
+  const dataSchemas = createServerDataSchemas(clock);
+
+  server.post(
+    '/sync',
+    { bodyLimit: MAX_PUSH_BYTES, schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } } },
+    async ({ userId, body }) => {
+      const validation = await validateRecords(database, dataSchemas, userId, body.records);
+      const push = await pushRecords(database, { userId, deviceId: body.deviceId }, validation.validRecords);
+      // A cursor from before a database restore counts revisions that no longer exist.
+      const isCursorValid = (body.syncEpoch ?? settings.SYNC_EPOCH) === settings.SYNC_EPOCH;
+      const page = await pullRecords(database, userId, isCursorValid ? body.cursor : 0);
+      const pulledIds = new Set(page.records.map((record) => record.id));
+      return {
+        ...page,
+        records: [...push.winningRecords.filter((record) => !pulledIds.has(record.id)), ...page.records],
+        rejectedRecords: [...validation.rejectedRecords, ...push.rejectedRecords],
+        serverTime: getTimestamp(clock),
+        syncEpoch: settings.SYNC_EPOCH,
+      };
+    },
+  );
+}
