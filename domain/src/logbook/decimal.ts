@@ -1,0 +1,7 @@
+const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
+
+/** Parses a number with a decimal point or comma. Returns NaN for any other `text`, blank included. */
+export function parseDecimal(text: string): number {
+  const trimmedText = text.trim();
+  return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
+}
