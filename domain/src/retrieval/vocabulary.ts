@@ -1,0 +1,276 @@
+// One concept a line: its name, then its equivalent forms, then after ">" the names of broader concepts.
+// Plurals, letter case, hyphens, subscripts and British spelling need no entry. Model-written.
+
+/** Concepts that mark a question as one about perfusion. */
+export const PERFUSION_CONCEPTS = `
+cpb, cardiopulmonary bypass, cardio pulmonary bypass, bypass, on pump, on the pump, pump run, extracorporeal circulation, ecc
+heart lung machine, hlm, bypass machine, pump console > cpb
+ecmo, extracorporeal membrane oxygenation, extra corporeal membrane oxygenation, ecls, extracorporeal life support, ekmo
+vv, venovenous, v v
+va, venoarterial, v a
+ecpr, e cpr, extracorporeal cpr, extracorporeal cardiopulmonary resuscitation > ecmo, cpr
+cpr, cardiopulmonary resuscitation, resuscitation, chest compression, cardiac arrest, code blue
+miecc, minimally invasive extracorporeal circuit, minimally invasive extracorporeal circulation, mini bypass, mini circuit, mecc
+differential hypoxemia, differential hypoxia, harlequin, north south, dual circulation > hypoxemia
+recirculation
+perfusion
+anticoagulation, blood thinner
+heparin, ufh, unfractionated heparin, heparinize, heparinization, hep > anticoagulation
+lmwh, low molecular weight heparin, enoxaparin, lovenox > anticoagulation
+act, activated clotting time, activated coagulation time, clotting time, a c t, hemochron > anticoagulation
+hdr, heparin dose response, hepcon, hms > heparin
+antithrombin, at3, at 3, atiii, at iii, antithrombin iii, antithrombin 3, thrombate, at deficiency
+hit, hitt, heparin induced thrombocytopenia, pf4, heparin allergy, allergic to heparin
+bivalirudin, bival, angiomax, angiox > dti, anticoagulation
+argatroban > dti, anticoagulation
+dti, direct thrombin inhibitor
+protamine > reversal
+antixa, antifactor xa, xa, anti 10a > anticoagulation
+aptt, ptt, partial thromboplastin time, activated partial thromboplastin time > anticoagulation
+inr, international normalized ratio, prothrombin time
+warfarin, coumadin > anticoagulation
+doac, noac, apixaban, eliquis, rivaroxaban, xarelto, dabigatran > anticoagulation
+antiplatelet, dapt, p2y12
+clopidogrel, plavix > antiplatelet
+ticagrelor, brilinta > antiplatelet
+prasugrel, effient > antiplatelet
+aspirin, acetylsalicylic acid > antiplatelet
+viscoelastic, teg, rotem, thromboelastography, thromboelastometry, thromboelastogram, quantra
+antifibrinolytic
+txa, tranexamic acid, tranexamic, cyklokapron > antifibrinolytic
+eaca, aminocaproic acid, aminocaproic, amicar > antifibrinolytic
+desmopressin, ddavp
+pcc, prothrombin complex concentrate, kcentra
+factor viia, factor vii, factor 7, rfviia, novoseven
+coagulopathy, coag, coagulation
+transfusion, transfuse, blood product, give blood, hang blood
+rbc, prbc, red cell, red blood cell, packed cell, packed red blood cell, packed red cell, erythrocyte, banked blood > transfusion
+ffp, fresh frozen plasma > transfusion
+cryoprecipitate, cryo > transfusion, fibrinogen
+fibrinogen
+platelet, plt, thrombocyte
+mtp, massive transfusion > transfusion
+blood conservation, pbm, patient blood management, blood saving, conserve blood, save blood
+jehovah witness, jehovah, jw, bloodless, refuse blood, decline blood, refuse transfusion, decline transfusion, blood refusal
+cell saver, cellsaver, cell salvage, autotransfusion, auto transfusion, blood salvage, ics
+anh, acute normovolemic hemodilution, normovolemic hemodilution > hemodilution
+hemodilution, dilutional
+rap, retrograde autologous prime, autologous prime > prime
+hematocrit, hct, crit, hemoglobin, hgb, hb
+anemia, anemic > hematocrit
+erythropoietin, epo, esa, erythropoiesis stimulating agent
+hemolysis, hemolyze, hemolytic, plasma free hemoglobin, free hemoglobin, pfhb, hemoglobinuria
+sickle cell, sickle, hbs, scd, hemoglobin s
+cold agglutinin, agglutinin, cold antibody
+thrombosis, thrombus, thrombi, clot
+cardioplegia, plegia, plege, pleg, cardioplegic, cpg, cp, arrest the heart > myocardial protection
+myocardial protection, myocardial preservation, cardioprotection, protect the heart
+del nido, delnido, nido > cardioplegia
+htk, custodiol, bretschneider, histidine tryptophan ketoglutarate > cardioplegia
+buckberg, blood cardioplegia, blood plegia > cardioplegia
+microplegia, miniplegia > cardioplegia
+hot shot, hotshot, terminal warm, warm reperfusion > cardioplegia
+antegrade, anterograde
+retrograde, retro
+coronary sinus > retrograde
+cross clamp, crossclamp, xclamp, x clamp, xc, axc, aortic clamp > clamp
+clamp
+circulatory arrest, circ arrest, dhca, hca, mhca, tca, deep hypothermic circulatory arrest, hypothermic circulatory arrest
+acp, sacp, ascp, antegrade cerebral perfusion, selective cerebral perfusion > brain
+rcp, retrograde cerebral perfusion > brain
+nirs, near infrared spectroscopy, cerebral oximetry, cerebral oximeter, cerebral saturation, cerebral sat, head sat, brain sat, rso2, invos > brain
+bis, bispectral index
+eeg, electroencephalogram, electroencephalography > brain
+rewarming > temperature, warm
+hypothermia, hypothermic > temperature, cooling
+hyperthermia, hyperthermic > temperature
+normothermia, normothermic > temperature
+malignant hyperthermia, mh
+nasopharyngeal, nasopharynx, np
+heater cooler, hcu, heater cooler unit, cooler heater, 3t
+mycobacterium, mycobacteria, chimaera, ntm
+blood gas, blood gases, abg, vbg, arterial blood gas, arterial blood gases
+alpha stat, alphastat, α stat > blood gas
+ph stat, phstat > blood gas
+co2, carbon dioxide, paco2, pco2
+pao2, po2, oxygen tension > oxygen
+fio2, fdo2, oxygen fraction, fraction of inspired oxygen > oxygen
+svo2, sv o2, mixed venous, venous saturation, venous sat, venous oxygen saturation, mixed venous saturation, mixed venous oxygen saturation, scvo2 > saturation
+do2, do2i, oxygen delivery, o2 delivery, delivery of oxygen
+gdp, goal directed perfusion > do2
+vo2, oxygen consumption
+hypercapnia, hypercarbia, hypercapnic > co2
+hypocapnia, hypocarbia > co2
+hypoxemia, hypoxia, hypoxic, hypoxemic, desaturation, desat > oxygen
+hyperoxia, hyperoxemia > pao2
+acidosis, acidotic, acidemia, base deficit, base excess
+alkalosis, alkalotic
+lactate, lactic, hyperlactatemia
+bicarbonate, bicarb, hco3, nahco3
+hyperkalemia, hyperkalemic, high potassium, high k > potassium
+hypokalemia, low potassium, low k > potassium
+hypocalcemia > calcium
+hyperglycemia, hyperglycemic > glucose
+hypoglycemia > glucose
+sweep, sweep gas, gas flow
+oxygenator, oxy, membrane lung, artificial lung
+transmembrane pressure, delta p, pressure drop
+circuit
+prime
+reservoir, cardiotomy
+centrifugal, centrimag, rotaflow
+roller pump, roller head, raceway
+occlusion, occlusive
+arterial filter, arterial line filter, alf
+vavd, vacuum assisted venous drainage, vacuum assisted drainage, vacuum assist, assisted drainage > vacuum, drainage
+chatter, chugging, suck down, suckdown > drainage
+ultrafiltration, hemoconcentrator, hemoconcentration, hemofilter, hemofiltration, uf, cuf
+muf, modified ultrafiltration > ultrafiltration
+zbuf, z buf, zero balance ultrafiltration > ultrafiltration
+dialysis, hemodialysis, crrt, cvvh, cvvhd, cvvhdf, rrt, renal replacement therapy, continuous renal replacement therapy > kidney
+plasmapheresis, plasma exchange, plex
+aki, acute kidney injury, kidney injury, renal failure, kidney failure, renal injury > kidney
+cannula, cannulae, cannulation, cannulate, canula
+decannulation, decannulate > cannula
+femoral, fem, groin
+axillary, subclavian
+jugular, ij, rij
+dual lumen, double lumen, avalon
+distal perfusion, dpc, distal perfusion catheter, distal perfusion cannula, reperfusion cannula, leg perfusion, backflow cannula > limb
+ischemia, ischemic
+svc, superior vena cava
+ivc, inferior vena cava
+aorta, aortic
+arch
+dissection
+vent
+lv, left ventricle, left ventricular, left heart
+rv, right ventricle, right ventricular, right heart
+pulmonary artery, pa
+pulmonary hypertension, phtn, pah
+air embolism, air embolus, air emboli, gas embolism, gas emboli, gme, gaseous microemboli > air, embolism
+embolism, emboli, embolus, embolic
+deairing, deair > air
+mcs, mechanical circulatory support, mechanical support, circulatory support
+vad, ventricular assist device, assist device > mcs
+lvad, left ventricular assist device, heartmate, hm3, l vad > vad, mcs
+rvad, right ventricular assist device, protek duo, protekduo > vad, mcs
+iabp, intra aortic balloon pump, intraaortic balloon pump, intra aortic balloon, balloon pump, counterpulsation > mcs
+impella, microaxial pump, pvad > mcs
+cabg, coronary artery bypass graft, coronary artery bypass, coronary bypass
+opcab, off pump, beating heart
+avr, savr, aortic valve replacement
+mvr, mitral valve replacement, mitral valve repair
+tavr, tavi, transcatheter aortic valve replacement, transcatheter aortic valve, transcatheter valve
+aortic stenosis, severe as
+aortic regurgitation, aortic insufficiency, ai, ar, leaky aortic valve, incompetent aortic valve
+mics, minimally invasive, port access, mini mitral, minithoracotomy
+resternotomy, redo sternotomy, reoperation, reoperative > redo
+nrp, normothermic regional perfusion
+dcd, donation after circulatory death
+hipec, hyperthermic intraperitoneal chemotherapy, heated chemotherapy, heated chemo
+tee, toe, transesophageal echocardiography, transesophageal echo, echocardiography, echocardiogram
+ecg, ekg, electrocardiogram
+map, mean arterial pressure, perfusion pressure, blood pressure, bp, mean pressure
+cvp, central venous pressure
+svr, systemic vascular resistance
+cardiac index, ci, flow index, cardiac output > flow
+bsa, body surface area
+hypotension, hypotensive > map
+vasoplegia, vasoplegic, vasodilatory shock > hypotension
+vasopressor, pressor, vasoconstrictor
+phenylephrine, neosynephrine, neo > vasopressor
+norepinephrine, noradrenaline, levophed, levo, norepi > vasopressor
+epinephrine, adrenaline, epi > vasopressor
+vasopressin > vasopressor
+hydroxocobalamin, cyanokit
+inotrope, inotropic
+nitric oxide, ino, inhaled no
+volatile anesthetic, isoflurane, sevoflurane, sevo, vaporizer, anesthetic gas
+furosemide, frusemide, lasix
+lidocaine, lignocaine
+mannitol
+albumin, colloid
+crystalloid, plasmalyte, plasma lyte, normosol, lactated ringer, hartmann
+fibrillation, vf, vfib, v fib
+ards, acute respiratory distress syndrome, respiratory failure
+cardiogenic shock
+postcardiotomy, post cardiotomy
+anaphylaxis, anaphylactic, anaphylactoid > reaction
+elso, extracorporeal life support organization
+sts, society of thoracic surgeons
+amsect, american society of extracorporeal technology
+`;
+
+/** Synonyms that also occur outside perfusion. */
+export const GENERAL_CONCEPTS = `
+pediatric, peds, pedi, child, children, kid, congenital
+neonate, neonatal, newborn, infant, baby > pediatric
+pregnancy, pregnant, obstetric, parturient, fetal, fetus
+obesity, obese, bariatric, overweight, bmi
+age, elderly, older, geriatric
+kidney, renal
+urine, urinary, uop, diuresis, oliguria, pee > kidney
+liver, hepatic
+brain, cerebral, neurologic, neurological, neuro, cns
+lung, pulmonary
+cardiac, heart
+limb, leg, foot, extremity
+artery, arterial
+vein, venous
+bleeding, bleed, hemorrhage, blood loss, oozing
+potassium, k
+calcium, ica, cacl2
+magnesium, mag, mgso4
+sodium, na
+glucose, sugar, blood sugar, glycemic, bg, bgl
+oxygen, o2
+saturation, sat, spo2, sao2
+temperature, temp
+cooling > temperature
+warm > temperature
+air, bubble
+drainage, drain, venous return
+vacuum
+flow, lpm
+pressure
+blood
+pump
+ventilation, ventilator, ventilatory
+unloading, decompression, decompress
+distension, distention, distended
+weaning, separation, come off, coming off, trial off, liberation, termination
+initiation, go on, going on, commence
+reversal, reverse, neutralize, antidote
+resistance, resistant
+reaction, allergy, allergic
+indication, criteria, criterion, candidate, candidacy, eligibility, eligible, qualify
+contraindication, exclusion > indication
+protection, protect, prevent, prevention, prophylaxis
+failure, fail, malfunction, broken, dies, died
+changeout, change out, exchange, swap, replace
+power, electricity, electrical
+outage, blackout, power failure, power loss, power cut, lose power > power
+hand crank, handcrank, crank
+disinfection, clean, decontaminate, sanitize
+transport, transfer
+handoff, handover, hand off, hand over, sign out
+documentation, charting, record
+setup, set up, assemble
+preoperative, preop, pre op, pre operative
+postoperative, postop, post op, post operative
+intraoperative, intraop, intra op, intra operative
+icu, intensive care, cticu, cvicu
+operating room, theater
+point of care, poc, poct
+quality control, qc
+antibiotic, antimicrobial, cefazolin, ancef
+redo
+dose, dosage, redose
+difference, gradient
+maximum, max, ceiling
+minimum, lowest, nadir
+target, goal
+threshold, trigger
+fast, faster, speed, quickly
+`;
