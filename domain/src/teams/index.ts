@@ -1,1 +1,3 @@
+export * from './invite';
+export * from './sharedItem';
 export * from './team';

@@ -1,29 +1,41 @@
+import { z } from 'zod';
+import { createRequiredTextSchema, idSchema, timestampSchema } from '../primitives';
+
+export const MAX_TEAM_NAME_LENGTH = 80;
+export const MAX_TEAMS_PER_USER = 50;
+export const MAX_MEMBERS_PER_TEAM = 500;
+
 export const TEAM_ROLES = ['admin', 'member'] as const;
-export type TeamRole = (typeof TEAM_ROLES)[number];
+export const teamRoleSchema = z.enum(TEAM_ROLES);
+export type TeamRole = z.infer<typeof teamRoleSchema>;
 
-export const SHARED_ITEM_KINDS = [
-  'protocol',
-  'policy',
-  'equipment',
-  'checklist',
-  'schedule',
-  'knowledge',
-] as const;
-export type SharedItemKind = (typeof SHARED_ITEM_KINDS)[number];
+export const teamRequestSchema = z.object({ name: createRequiredTextSchema(MAX_TEAM_NAME_LENGTH) });
+export type TeamRequest = z.infer<typeof teamRequestSchema>;
 
-export interface ChecklistItem {
-  id: string;
-  text: string;
-  order: number;
-}
+export const teamSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Always one of the admins. The owner has no additional permission. */
+  ownerId: idSchema,
+  createdAt: timestampSchema,
+  /** The role of the requesting user. */
+  role: teamRoleSchema,
+  memberCount: z.int(),
+  /** Incremented by every item save and deletion. */
+  itemsRevision: z.int(),
+});
+export type Team = z.infer<typeof teamSchema>;
 
-/** The result of extracting the text of a PDF for the assistant. */
-export const PDF_TEXT_STATUSES = [
-  'readable',
-  'partlyScanned',
-  'scanned',
-  'encrypted',
-  'corrupt',
-  'tooLarge',
-] as const;
-export type PdfTextStatus = (typeof PDF_TEXT_STATUSES)[number];
+export const memberUpdateSchema = z.object({ role: teamRoleSchema });
+
+export const teamMemberSchema = z.object({
+  teamId: idSchema,
+  userId: idSchema,
+  role: teamRoleSchema,
+  joinedAt: timestampSchema,
+  displayName: z.string(),
+  credential: z.string().nullable(),
+  /** Null unless the requesting user is an admin. */
+  email: z.string().nullable(),
+});
+export type TeamMember = z.infer<typeof teamMemberSchema>;

@@ -23,8 +23,23 @@ export interface TeamTables {
     createdAt: string;
   };
   memberships: { teamId: string; userId: string; role: TeamRole; joinedAt: string };
-  sharedItems: SharedItemContentColumns & { id: string; teamId: string; kind: SharedItemKind };
+  invites: { code: string; teamId: string; expiresAt: string; usesLeft: number };
+  /** The invites that existed when an admin removed `userId`, and that this user therefore cannot use. */
+  inviteExclusions: { code: string; userId: string };
+  /** Live items only. */
+  sharedItems: SharedItemContentColumns & {
+    id: string;
+    teamId: string;
+    kind: SharedItemKind;
+    /** The team's `itemsRevision` at the item's last save. */
+    revision: Generated<number>;
+  };
+  sharedItemTombstones: { teamId: string; itemId: string; revision: number };
   /** Every version of an item, the current one included. */
-  sharedItemVersions: SharedItemContentColumns & { itemId: string };
+  sharedItemVersions: SharedItemContentColumns & {
+    itemId: string;
+    /** Identifies the request that saved this version, so that its retry saves nothing. */
+    requestHash: string | null;
+  };
   pdfTexts: { mediaId: string; status: PdfTextStatus; pageCount: number | null; pages: string[] };
 }
