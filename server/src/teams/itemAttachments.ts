@@ -2,6 +2,7 @@ import { getMediaId } from '@primed/domain';
 import type { Database } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import { getReadableMedia } from '../media/mediaAccess';
+import { ensurePdfText } from '../pdf/pdfText';
 
 /** Extracts the text of a PDF at `fileUrl`. This can take seconds, so call it before locking the team. */
 export async function prepareAttachment(
@@ -10,7 +11,8 @@ export async function prepareAttachment(
   fileUrl: string | null,
 ): Promise<void> {
   if (!fileUrl) return;
-  await getReadableMedia(dependencies.database, userId, fileUrl);
+  const media = await getReadableMedia(dependencies.database, userId, fileUrl);
+  if (media.mimeType === 'application/pdf') await ensurePdfText(dependencies, media);
 }
 
 /**
