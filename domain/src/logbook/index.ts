@@ -1,5 +1,12 @@
 export * from './activityCredit';
 export * from './caseEntry';
-export * from './caseFile/formatCaseFile';
+export * from './caseFile/fileLimits';
+export { formatCaseFile } from './caseFile/formatCaseFile';
+export * from './caseFile/parseCaseFile';
+export * from './caseFile/selectNewCases';
+export * from './caseFile/types';
 export * from './certificationGoal';
+export * from './certificationPeriod';
+export * from './certificationProgress';
+export * from './certificationRules';
 export * from './decimal';

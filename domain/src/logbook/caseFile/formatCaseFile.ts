@@ -20,7 +20,7 @@ const CREDIT_LABELS: Record<ActivityCredit, string> = {
 type ExportColumn = [header: string, formatCell: (fields: CaseFields) => string | number | null];
 
 // Keyed by field so that a field without a column is a type error.
-const EXPORT_COLUMNS: Record<keyof CaseFields, ExportColumn> = {
+const COLUMNS_BY_FIELD: Record<keyof CaseFields, ExportColumn> = {
   date: ['Date', ({ date }) => date],
   procedureType: ['Procedure type', ({ procedureType }) => PROCEDURE_TYPE_LABELS[procedureType]],
   role: ['Role', ({ role }) => ROLE_LABELS[role]],
@@ -43,12 +43,18 @@ const EXPORT_COLUMNS: Record<keyof CaseFields, ExportColumn> = {
   notes: ['Notes', ({ notes }) => formatTextCell(notes)],
 };
 
+const EXPORT_COLUMNS = Object.values(COLUMNS_BY_FIELD);
+
+export const EXPORT_HEADERS = EXPORT_COLUMNS.map(([header]) => header);
+
+export function formatCaseRow(fields: CaseFields): (string | number | null)[] {
+  return EXPORT_COLUMNS.map(([, formatCell]) => formatCell(fields));
+}
+
 /** Formats `cases` as CSV in the given order. The byte order mark makes Excel decode it as UTF-8. */
 export function formatCaseFile(cases: CaseFields[]): string {
-  const columns = Object.values(EXPORT_COLUMNS);
-  const headers = columns.map(([header]) => header);
-  const rows = cases.map((fields) => columns.map(([, formatCell]) => formatCell(fields)));
+  const rows = [EXPORT_HEADERS, ...cases.map(formatCaseRow)];
   // Some spreadsheets also split unquoted cells at semicolons and tabs.
-  const csv = Papa.unparse([headers, ...rows], { quotes: (cell) => /[;\t]/.test(cell) });
+  const csv = Papa.unparse(rows, { quotes: (cell) => /[;\t]/.test(cell) });
   return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
 }
