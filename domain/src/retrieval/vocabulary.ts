@@ -110,6 +110,13 @@ bicarbonate, bicarb, hco3, nahco3
 hyperkalemia, hyperkalemic, high potassium, high k > potassium
 hypokalemia, low potassium, low k > potassium
 hypocalcemia > calcium
+hypercalcemia > calcium
+hyponatremia, low sodium > sodium
+hypernatremia, high sodium > sodium
+hypomagnesemia > magnesium
+hypermagnesemia > magnesium
+hypovolemia, hypovolemic
+hypervolemia, fluid overload, volume overload
 hyperglycemia, hyperglycemic > glucose
 hypoglycemia > glucose
 sweep, sweep gas, gas flow
