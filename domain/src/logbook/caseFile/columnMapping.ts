@@ -15,6 +15,7 @@ const YES_NO_PATTERN = /^(?:yes|no|y|n|x|true|false)$/i;
 const CASE_CATEGORY_PATTERN = /^(?:elective|urgent|emergen|adult|pa?ed)/i;
 
 interface ColumnProfile {
+  header: string;
   key: string;
   isPatientIdentifier: boolean;
   /** The column's first non-blank values. */
@@ -53,6 +54,7 @@ function matchesValues(field: CaseField, profile: ColumnProfile): boolean {
     case 'cpbMinutes':
     case 'crossClampMinutes':
     case 'circArrestMinutes': {
+      if (getHeaderUnit(profile.header) === 'minutesAndSeconds') return true;
       const isFlagColumn = values.length > 0 && values.every((value) => YES_NO_PATTERN.test(value));
       return !isFlagColumn && !isMajority(values, (value) => TIME_OF_DAY_PATTERN.test(value));
     }

@@ -1,4 +1,5 @@
 import { dateSchema } from '../../primitives';
+import { getHeaderDateOrder } from './headerCell';
 import type { DateOrder } from './types';
 import { createAliasMap, splitWords } from './words';
 
@@ -22,6 +23,7 @@ const WEEKDAY_PATTERN =
 const FILLER_PATTERN = /^(?:st|nd|rd|th|of|at|de|er|年|月|日)$/;
 const TIME_PATTERN =
   /(?:T|\b)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s?[ap]\.?m\.?)?(?:\s?(?:Z|UTC|GMT))?(?:\s?[+-]\d\d(?::?\d\d)?)?/i;
+const NUMERIC_DATE_PATTERN = /^(\d+)[-/.](\d+)[-/.](\d+)$/;
 const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 // Serials 20000 to 59999 are the years 1954 to 2064. The fraction is the time of day.
 const SERIAL_PATTERN = /^([2-5]\d{4})(?:[.,]\d+)?$/;
@@ -43,6 +45,14 @@ function createUnambiguousCandidates(date: string | null): DateCandidates {
   return { monthFirst: date, dayFirst: date, yearFirst: date };
 }
 
+function splitDateParts(text: string): string[] {
+  // Fast path: most dates are three numbers.
+  const numericMatch = NUMERIC_DATE_PATTERN.exec(text);
+  if (numericMatch) return numericMatch.slice(1);
+  const dateText = text.replace(TIME_PATTERN, '').trim().replace(COMPACT_DATE_PATTERN, '$1-$2-$3');
+  return splitWords(dateText).filter((word) => !WEEKDAY_PATTERN.test(word) && !FILLER_PATTERN.test(word));
+}
+
 /** Parses the calendar date as written in `cell`. A weekday, time or time zone is ignored. */
 export function parseDateCandidates(cell: string): DateCandidates {
   const text = cell.trim();
@@ -54,10 +64,7 @@ export function parseDateCandidates(cell: string): DateCandidates {
     return createUnambiguousCandidates(date.toISOString().slice(0, 10));
   }
 
-  const dateText = text.replace(TIME_PATTERN, '').trim().replace(COMPACT_DATE_PATTERN, '$1-$2-$3');
-  const parts = splitWords(dateText).filter(
-    (word) => !WEEKDAY_PATTERN.test(word) && !FILLER_PATTERN.test(word),
-  );
+  const parts = splitDateParts(text);
   if (parts.length !== 3) return createUnambiguousCandidates(null);
 
   const [first = '', second = '', third = ''] = parts;
@@ -78,7 +85,7 @@ export function isDateCell(cell: string): boolean {
 }
 
 /** Lists the orders that fit a column of dates. More than one means that the column does not decide. */
-export function listDateOrders(cells: string[], delimiter: string): DateOrder[] {
+export function listDateOrders(header: string, cells: string[], delimiter: string): DateOrder[] {
   const numericDates = [...new Set(cells)]
     .map((cell) => ({ cell, ...parseDateCandidates(cell) }))
     .filter(({ monthFirst, dayFirst, yearFirst }) => monthFirst !== dayFirst || dayFirst !== yearFirst);
@@ -89,11 +96,13 @@ export function listDateOrders(cells: string[], delimiter: string): DateOrder[] 
   const isEuropean = delimiter === ';' && numericDates.every(({ cell }) => cell.includes('.'));
   const orders: DateOrder[] = isEuropean ? ['dayFirst'] : ['monthFirst', 'dayFirst'];
   // Most dd/mm/yy dates are also valid as yy/mm/dd, which is plausible only if it spans fewer years.
-  if (numericDates.every((date) => date.yearFirst) && countYears('yearFirst') < countYears('dayFirst')) {
-    orders.push('yearFirst');
-  }
+  const isYearFirstPlausible =
+    numericDates.every((date) => date.yearFirst) && countYears('yearFirst') < countYears('dayFirst');
+  const headerOrder = getHeaderDateOrder(header);
+  if (isYearFirstPlausible || headerOrder === 'yearFirst') orders.push('yearFirst');
 
   const validDates = numericDates.filter((date) => orders.some((order) => date[order]));
   const consistentOrders = orders.filter((order) => validDates.every((date) => date[order]));
+  if (headerOrder && consistentOrders.includes(headerOrder)) return [headerOrder];
   return consistentOrders.length > 0 ? consistentOrders : orders;
 }

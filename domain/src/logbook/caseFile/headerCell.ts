@@ -1,4 +1,4 @@
-import type { CaseField, ColumnUnit } from './types';
+import type { CaseField, ColumnUnit, DateOrder } from './types';
 import { createAliasMap, splitWords } from './words';
 
 /** The header keys (see `getHeaderKey`) of each field, best match first. */
@@ -12,7 +12,7 @@ export const HEADER_ALIASES: Record<CaseField, string> = {
   crossClampMinutes:
     'crossclamp xclamp xc aorticcrossclamp aorticxclamp aorticclamp aoxclamp aoxc axc acc xct cct xcl aox clamp klemmzeit aortenklemmzeit',
   circArrestMinutes:
-    'circulatoryarrest circarrest dhca hca tca circarrestdhca deephypothermiccirculatoryarrest arrest kreislaufstillstand',
+    'circulatoryarrest circarrest dhca hca tca circarrestdhca deephypothermiccirculatoryarrest kreislaufstillstand',
   lowestTempC:
     'lowesttemp lowtemp nadirtemp tempnadir templowest templow minimumtemp lowestcoretemp coldesttemp temp coretemp patienttemp tiefstetemp',
   operationName:
@@ -49,7 +49,9 @@ const IDENTIFIER_HEADER_PATTERNS = [
 ];
 
 function splitHeaderWords(header: string): string[] {
-  return splitWords(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2').replace(/#\s*$/, ' number'));
+  return splitWords(
+    header.replace(/[a-z]{2}(?=[A-Z])|[A-Z]{2}(?=[A-Z][a-z]{2})/g, '$& ').replace(/#\s*$/, ' number'),
+  );
 }
 
 /** Reduces `header` to its meaningful words: "Total X-Clamp Time (min)" becomes "xclamp". */
@@ -69,17 +71,25 @@ export function getHeaderField(header: string): CaseField | undefined {
 
 export function getHeaderUnit(header: string): ColumnUnit | null {
   const text = splitHeaderWords(header).join(' ');
-  if (/\b(?:o?f|fahrenheit)\b/.test(text)) return 'fahrenheit';
+  // "ºF", typed with an ordinal indicator, folds to "of".
+  if (/\b(?:f|fahrenheit|of$)\b/.test(text)) return 'fahrenheit';
   if (/\b(?:hh?|hrs?|hours?) (?:mm?|mins?|minutes)\b/.test(text)) return null;
   if (/\b(?:mm ss|min sec)\b/.test(text)) return 'minutesAndSeconds';
   if (/\b(?:h|hrs?|hours?)\b/.test(text)) return 'hours';
   return /\b(?:s|secs?|seconds)\b/.test(text) ? 'seconds' : null;
 }
 
-/** Returns true for a cell that holds only a unit, such as "(min)" or "°C". */
+/** Returns the order that a header such as "Date (dd/mm/yyyy)" states. */
+export function getHeaderDateOrder(header: string): DateOrder | undefined {
+  const text = splitWords(header).join(' ');
+  if (/\bdd? mm? yy/.test(text)) return 'dayFirst';
+  if (/\bmm? dd? yy/.test(text)) return 'monthFirst';
+  return /\byy mm? dd?\b/.test(text) ? 'yearFirst' : undefined;
+}
+
+/** Returns true for a cell that has no word besides a unit, such as "(min)" or "°C". */
 export function isUnitCell(cell: string): boolean {
-  const words = splitWords(cell);
-  return words.length > 0 && words.every((word) => UNIT_WORD_PATTERN.test(word));
+  return splitWords(cell).every((word) => UNIT_WORD_PATTERN.test(word));
 }
 
 /** Returns true for the header of a time of day, such as "Bypass On". */

@@ -42,7 +42,10 @@ function parseTable(table: Table, options: CaseFileOptions): CaseFileResult {
   const { headers, delimiter } = table;
   const columns = mapColumns(headers, caseRows, options.mapping);
   const dateCells = caseRows.map(({ cells }) => getFieldCell(cells, columns, 'date'));
-  const dateOrders = options.dateOrder ? [options.dateOrder] : listDateOrders(dateCells, delimiter);
+  const dateHeader = columns.find(({ field }) => field === 'date')?.header ?? '';
+  const dateOrders = options.dateOrder
+    ? [options.dateOrder]
+    : listDateOrders(dateHeader, dateCells, delimiter);
   const parseRow = createRowParser(columns, { delimiter, dateOrders }, options);
 
   const result = { ...createEmptyResult(), columns, ignoredRows };

@@ -14,7 +14,8 @@ const WORKBOOK_SIGNATURES = [
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
 const DELIMITER_LINE_PATTERN = /^"?sep=([^"\n])"?[,;\t]*\n/i;
-const QUOTED_CELL_OR_CR_PATTERN = /((?:^|[,;\t|])(?:"[^"]*")+)|\r\r\n|\r\n?/gm;
+// The repetition is bounded because an unbounded group can overflow the regular expression stack.
+const QUOTED_CELL_OR_CR_PATTERN = /((?:^|[,;\t|])(?:"[^"]*"){1,10000})|\r\r\n|\r\n?/gm;
 
 export interface Table {
   delimiter: string;
@@ -35,6 +36,7 @@ function decodeText(bytes: Uint8Array): string {
 
 /** Papa takes one row ending for a file, but appended files mix them. Line breaks in cells are kept. */
 function normalizeRowEndings(text: string): string {
+  if (!text.includes('\r')) return text;
   return text.replace(QUOTED_CELL_OR_CR_PATTERN, (_match, quotedCell?: string) => quotedCell ?? '\n');
 }
 
