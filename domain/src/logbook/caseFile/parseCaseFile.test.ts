@@ -136,6 +136,12 @@ describe('arbitrary input', () => {
     fc.assert(property, { seed: 1, numRuns: 300 });
   });
 
+  it('rejects a label of several megabytes', () => {
+    const { rowErrors } = parseLines(['Date,Role', `2026-03-31,${'日'.repeat(6_500_000)}`]);
+
+    expect(rowErrors[0].code).toBe('role_unknown');
+  });
+
   it('never throws', () => {
     const fragment = fc.oneof(
       cell,

@@ -1,6 +1,10 @@
-/** Splits `text` into lowercase words and digit runs, without accents or punctuation. */
+// No header or label is longer. Matching a cell of megabytes overflows the regular expression stack.
+const MAX_LABEL_LENGTH = 200;
+
+/** Splits the start of `text` into lowercase words and digit runs, without accents or punctuation. */
 export function splitWords(text: string): string[] {
   const foldedText = text
+    .slice(0, MAX_LABEL_LENGTH)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
