@@ -8,7 +8,8 @@ export interface Term {
   name: string;
   /** The words as they occur in the text. */
   text: string;
-  /** Broader concepts, and the single words of a phrase. */
+  broaderNames: string[];
+  /** `broaderNames`, and the names of the single words of a phrase. */
   relatedNames: string[];
   category: 'perfusion' | 'general' | 'generic' | 'unlisted';
 }
@@ -72,10 +73,12 @@ export function parseTerms(words: string[]): Term[] {
 
     const name = concept?.name ?? firstStem;
     const wordTerms = termWords.length > 1 ? termWords.flatMap((word) => parseTerms([word])) : [];
-    const relatedNames = [...(concept?.broaderNames ?? []), ...wordTerms.map((term) => term.name)];
+    const broaderNames = concept?.broaderNames ?? [];
+    const relatedNames = [...broaderNames, ...wordTerms.map((term) => term.name)];
     terms.push({
       name,
       text,
+      broaderNames,
       relatedNames: relatedNames.filter((relatedName) => relatedName !== name),
       category: concept?.category ?? 'unlisted',
     });

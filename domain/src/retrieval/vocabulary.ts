@@ -1,7 +1,7 @@
 // One concept a line: its name, then its equivalent forms, then after ">" the names of broader concepts.
 // Plurals, letter case, hyphens, subscripts and British spelling need no entry. Model-written.
 
-/** Concepts that mark a question as one about perfusion. */
+/** Concepts that mark a question as clinical. */
 export const PERFUSION_CONCEPTS = `
 cpb, cardiopulmonary bypass, cardio pulmonary bypass, bypass, on pump, on the pump, pump run, extracorporeal circulation, ecc
 heart lung machine, hlm, bypass machine, pump console > cpb
@@ -65,11 +65,11 @@ cold agglutinin, agglutinin, cold antibody
 thrombosis, thrombus, thrombi, clot
 cardioplegia, plegia, plege, pleg, cardioplegic, cpg, cp, arrest the heart > myocardial protection
 myocardial protection, myocardial preservation, cardioprotection, protect the heart
-del nido, delnido, nido > cardioplegia
-htk, custodiol, bretschneider, histidine tryptophan ketoglutarate > cardioplegia
-buckberg, blood cardioplegia, blood plegia > cardioplegia
-microplegia, miniplegia > cardioplegia
-hot shot, hotshot, terminal warm, warm reperfusion > cardioplegia
+del nido, delnido, nido > cardioplegia, myocardial protection
+htk, custodiol, bretschneider, histidine tryptophan ketoglutarate > cardioplegia, myocardial protection
+buckberg, blood cardioplegia, blood plegia > cardioplegia, myocardial protection
+microplegia, miniplegia > cardioplegia, myocardial protection
+hot shot, hotshot, terminal warm, warm reperfusion > cardioplegia, myocardial protection
 antegrade, anterograde
 retrograde, retro
 coronary sinus > retrograde
@@ -83,7 +83,7 @@ bis, bispectral index
 eeg, electroencephalogram, electroencephalography > brain
 rewarming > temperature, warm
 hypothermia, hypothermic > temperature, cooling
-hyperthermia, hyperthermic > temperature
+hyperthermia, hyperthermic, overheat > temperature, rewarming
 normothermia, normothermic > temperature
 malignant hyperthermia, mh
 nasopharyngeal, nasopharynx, np
@@ -183,7 +183,8 @@ cvp, central venous pressure
 svr, systemic vascular resistance
 cardiac index, ci, flow index, cardiac output > flow
 bsa, body surface area
-hypotension, hypotensive > map
+hypotension, hypotensive > pressure
+circulatory collapse, cardiovascular collapse > hypotension, reaction
 vasoplegia, vasoplegic, vasodilatory shock > hypotension
 vasopressor, pressor, vasoconstrictor
 phenylephrine, neosynephrine, neo > vasopressor
@@ -204,8 +205,22 @@ ards, acute respiratory distress syndrome, respiratory failure
 cardiogenic shock
 postcardiotomy, post cardiotomy
 anaphylaxis, anaphylactic, anaphylactoid > reaction
+kidney, renal
+bleeding, bleed, hemorrhage, blood loss, oozing
+potassium, k
+glucose, sugar, blood sugar, glycemic, bg, bgl
+drainage, drain, venous return
+weaning, separation, come off, coming off, trial off, liberation, termination
+artery, arterial
+vein, venous
+contraindication, exclusion > indication
+distension, distention, distended
+ventilation, ventilator, ventilatory
+antibiotic, antimicrobial, cefazolin, ancef
+hand crank, handcrank, crank
 elso, extracorporeal life support organization
 sts, society of thoracic surgeons
+eacts
 amsect, american society of extracorporeal technology
 `;
 
@@ -216,49 +231,37 @@ neonate, neonatal, newborn, infant, baby > pediatric
 pregnancy, pregnant, obstetric, parturient, fetal, fetus
 obesity, obese, bariatric, overweight, bmi
 age, elderly, older, geriatric
-kidney, renal
 urine, urinary, uop, diuresis, oliguria, pee > kidney
 liver, hepatic
 brain, cerebral, neurologic, neurological, neuro, cns
 lung, pulmonary
 cardiac, heart
 limb, leg, foot, extremity
-artery, arterial
-vein, venous
-bleeding, bleed, hemorrhage, blood loss, oozing
-potassium, k
 calcium, ica, cacl2
 magnesium, mag, mgso4
 sodium, na
-glucose, sugar, blood sugar, glycemic, bg, bgl
 oxygen, o2
 saturation, sat, spo2, sao2
 temperature, temp
 cooling > temperature
 warm > temperature
 air, bubble
-drainage, drain, venous return
 vacuum
 flow, lpm
 pressure
 blood
 pump
-ventilation, ventilator, ventilatory
 unloading, decompression, decompress
-distension, distention, distended
-weaning, separation, come off, coming off, trial off, liberation, termination
 initiation, go on, going on, commence
 reversal, reverse, neutralize, antidote
 resistance, resistant
 reaction, allergy, allergic
 indication, criteria, criterion, candidate, candidacy, eligibility, eligible, qualify
-contraindication, exclusion > indication
 protection, protect, prevent, prevention, prophylaxis
 failure, fail, malfunction, broken, dies, died
 changeout, change out, exchange, swap, replace
 power, electricity, electrical
 outage, blackout, power failure, power loss, power cut, lose power > power
-hand crank, handcrank, crank
 disinfection, clean, decontaminate, sanitize
 transport, transfer
 handoff, handover, hand off, hand over, sign out
@@ -271,7 +274,6 @@ icu, intensive care, cticu, cvicu
 operating room, theater
 point of care, poc, poct
 quality control, qc
-antibiotic, antimicrobial, cefazolin, ancef
 redo
 dose, dosage, redose
 difference, gradient

@@ -24,11 +24,14 @@ export const GENERIC_WORDS = createWordSet(`
   often operation optimal option patient perform perfusionist policy practice prefer procedure protocol put quickly
   range rate recommend recommendation reduce require right rise routine rule run safe second set standard start
   step stop strategy surgery take target team threshold time treat treatment try typical use used usual value way
-  work
+  work adjust ask cause detail different duration early important info information interval issue late list manage
+  method next overview plan precaution problem process question reason sign situation size technique therapy tip
+  troubleshoot upper useful
 `);
 
 /** Forms of perfusion concepts that are also everyday words. They mark a question as clinical only in capitals. */
 export const AMBIGUOUS_WORDS = createWordSet(`
   act acting acts ai ar arch bis bypass chatter ci circuit circuits clamp cp crit hit hits map maps neo pa prime
-  primed primes priming rap retro retrograde sweep tee toe va vent venting
+  primed primes priming rap retro retrograde sweep tee toe va vent venting crank drain k liberation separate
+  separation sugar termination ventilation
 `);

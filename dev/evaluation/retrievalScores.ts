@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { retrieveSources } from '@primed/server/chat/retrieval/retrieveSources';
+import { createTeamIndex, type TeamIndex } from '@primed/server/chat/retrieval/teamIndex';
+import protocols from './protocols.json';
+
+interface LabeledQuestion {
+  question: string;
+  expectedId: string;
+}
+
+export interface RankedQuestion {
+  question: string;
+  /** The 1-based rank of the expected item, or null if it was not retrieved. */
+  rank: number | null;
+}
+
+export async function buildProtocolIndex(): Promise<TeamIndex> {
+  const index = createTeamIndex(randomUUID());
+  for (const protocol of protocols) await index.setItem({ ...protocol, version: 1, pages: null });
+  return index;
+}
+
+export function rankQuestions(index: TeamIndex, questions: LabeledQuestion[]): RankedQuestion[] {
+  return questions.map(({ question, expectedId }) => {
+    const sourceIndex = index.searchItems([question]).findIndex((source) => source.id === expectedId);
+    return { question, rank: sourceIndex === -1 ? null : sourceIndex + 1 };
+  });
+}
+
+export function listQuestionsWithSources(index: TeamIndex, questions: string[]): string[] {
+  return questions.filter(
+    (text) => retrieveSources({ text, previousMessages: [] }, index).sources.length > 0,
+  );
+}

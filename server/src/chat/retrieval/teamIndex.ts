@@ -1,0 +1,159 @@
+import { setImmediate } from 'node:timers/promises';
+import type { AnswerSource } from '@primed/domain';
+import {
+  createPassageIndex,
+  dropWeakMatches,
+  sumWeights,
+  type IndexedPassage,
+  type PassageMatch,
+} from './passageIndex';
+import { joinPassages, splitPassages, type TextPassage } from './passages';
+import { isGenericTerm, UBIQUITOUS_NAMES, type Query } from './query';
+
+export type UnnumberedSource = Omit<AnswerSource, 'citationIndex'>;
+
+export interface TeamItem {
+  id: string;
+  title: string;
+  body: string;
+  version: number;
+  /** The text of each page of the attached PDF. */
+  pages: string[] | null;
+}
+
+export interface TeamIndex {
+  /** Adds `item`, or replaces the item that has its id. */
+  setItem(item: TeamItem): Promise<void>;
+  removeItem(itemId: string): void;
+  countPassages(): number;
+  /** Returns the sources for the last of `questions`, best first after those of `pinnedItemId`. */
+  searchItems(questions: string[], pinnedItemId?: string | null): UnnumberedSource[];
+}
+
+interface ItemPassage extends IndexedPassage, TextPassage {
+  itemId: string;
+  version: number;
+  index: number;
+  /** Undefined for a passage of the body. */
+  pageNumber: number | undefined;
+}
+
+export const MAX_ITEM_COUNT = 8;
+/** Each page is a source of its own. With the guidelines, these counts add up to at most MAX_SOURCE_COUNT. */
+const ITEM_LIMITS = { sourceCount: 2, textLength: 2400 };
+const PINNED_ITEM_LIMITS = { sourceCount: 3, textLength: 5600 };
+
+const MIN_ITEM_SCORE_RATIO = 0.2;
+const MIN_PAGE_SCORE_RATIO = 0.6;
+const PASSAGES_PER_EVENT_LOOP_TURN = 25;
+
+export function createTeamIndex(teamId: string): TeamIndex {
+  const passageIndex = createPassageIndex<ItemPassage>();
+  const passagesByItemId = new Map<string, ItemPassage[]>();
+
+  function removeItem(itemId: string): void {
+    passagesByItemId.get(itemId)?.forEach(passageIndex.removePassage);
+    passagesByItemId.delete(itemId);
+  }
+
+  return {
+    removeItem,
+    countPassages: () => [...passagesByItemId.values()].flat().length,
+
+    async setItem(item) {
+      removeItem(item.id);
+      const passages = splitItem(item);
+      passagesByItemId.set(item.id, passages);
+      for (const passage of passages) {
+        if (passage.index % PASSAGES_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+        passageIndex.addPassage(passage);
+      }
+    },
+
+    searchItems(questions, pinnedItemId) {
+      const { query, matches } = passageIndex.searchPassages(questions);
+      const itemIds = new Set([...(pinnedItemId ? [pinnedItemId] : []), ...rankItemIds(query, matches)]);
+      return [...itemIds]
+        .filter((itemId) => passagesByItemId.has(itemId))
+        .slice(0, MAX_ITEM_COUNT)
+        .flatMap((itemId) =>
+          buildItemSources(
+            passagesByItemId.get(itemId) ?? [],
+            matches.filter((match) => match.passage.itemId === itemId),
+            itemId === pinnedItemId ? PINNED_ITEM_LIMITS : ITEM_LIMITS,
+          ),
+        )
+        .map((source) => ({ ...source, teamId }));
+    },
+  };
+}
+
+function splitItem({ id, title, body, version, pages }: TeamItem): ItemPassage[] {
+  const pagePassages = (pages ?? []).flatMap((page, pageIndex) =>
+    splitPassages(page).map((passage) => ({ ...passage, pageNumber: pageIndex + 1 })),
+  );
+  // An item without any text, such as a scan, is still found by its title.
+  const bodyText = body.trim() || (pagePassages.length === 0 ? title : '');
+  const bodyPassages = splitPassages(bodyText).map((passage) => ({ ...passage, pageNumber: undefined }));
+  return [...bodyPassages, ...pagePassages].map((passage, index) => ({
+    ...passage,
+    id: `${id}/${index}`,
+    itemId: id,
+    title,
+    version,
+    index,
+    text: passage.context + passage.content,
+  }));
+}
+
+function rankItemIds(query: Query, matches: PassageMatch<ItemPassage>[]): string[] {
+  const relevantMatches = matches.filter((match) => isRelevant(query, match));
+  return dropWeakMatches(relevantMatches, MIN_ITEM_SCORE_RATIO).map((match) => match.passage.itemId);
+}
+
+/** A question that may be off topic needs most of its subject terms to match. Any other needs one. */
+function isRelevant(query: Query, { matchedNames }: PassageMatch<ItemPassage>): boolean {
+  const contentTerms = query.terms.filter((term) => !isGenericTerm(term));
+  const specificTerms = contentTerms.filter((term) => !UBIQUITOUS_NAMES.includes(term.name));
+  const subjectTerms = specificTerms.length > 0 ? specificTerms : contentTerms;
+  const matchedWeight = sumWeights(
+    subjectTerms.filter((term) =>
+      [term.name, ...term.broaderNames].some((name) => matchedNames.includes(name)),
+    ),
+  );
+  const mayBeOffTopic = !query.isClinical && query.hasUnknownTerm;
+  return matchedWeight > (mayBeOffTopic ? sumWeights(subjectTerms) / 2 : 0);
+}
+
+/** Returns one source for each of the item's best pages, with the best passages that fit `limits`. */
+function buildItemSources(
+  passages: ItemPassage[],
+  matches: PassageMatch<ItemPassage>[],
+  limits: typeof ITEM_LIMITS,
+): UnnumberedSource[] {
+  const bestPassages =
+    matches.length > 0
+      ? dropWeakMatches(matches, MIN_PAGE_SCORE_RATIO).map(({ passage }) => passage)
+      : passages;
+  const pageNumbers = [...new Set(bestPassages.map((passage) => passage.pageNumber))].slice(
+    0,
+    limits.sourceCount,
+  );
+
+  const selectedPassages: ItemPassage[] = [];
+  let remainingLength = limits.textLength;
+  for (const passage of new Set([...matches.map((match) => match.passage), ...passages])) {
+    if (!pageNumbers.includes(passage.pageNumber) || passage.text.length > remainingLength) continue;
+    selectedPassages.push(passage);
+    remainingLength -= passage.text.length;
+  }
+
+  return pageNumbers.flatMap((pageNumber) => {
+    const pagePassages = selectedPassages.filter((passage) => passage.pageNumber === pageNumber);
+    if (!pagePassages[0]) return [];
+    const { itemId, title, version } = pagePassages[0];
+    return [
+      { kind: 'teamItem', id: itemId, title, version, pageNumber, passage: joinPassages(pagePassages) },
+    ];
+  });
+}
