@@ -16,7 +16,7 @@ export interface ChipAnswer {
 }
 
 export interface TopicOverview {
-  /** The vocabulary concepts of which the question must have one. */
+  /** The vocabulary concepts of which the question must have one. The first is the topic itself. */
   termNames: string[];
   conclusion: string;
   bullets: string[];

@@ -1,4 +1,10 @@
-import { collapseWhitespace, listIndexTerms, removeCitationMarkers, splitWords } from '@primed/domain';
+import {
+  collapseWhitespace,
+  listIndexTerms,
+  parseTerms,
+  removeCitationMarkers,
+  splitWords,
+} from '@primed/domain';
 import { REFERENCE_TAG, type PromptSource } from '@primed/server/chat/systemPrompt';
 
 // The end of a sentence, or a line break unless the next line continues a sentence, as a PDF's lines do.
@@ -16,18 +22,31 @@ export function listTermNames(text: string): Set<string> {
   return new Set(listIndexTerms(splitWords(text)));
 }
 
-/** Returns the first of the sentences of `passage` that have the most of `termNames`, without its markup. */
-export function selectQuotation(passage: string, termNames: Set<string>): string {
-  const countMatches = (sentence: string): number =>
-    [...listTermNames(sentence)].filter((name) => termNames.has(name)).length;
+export function listSubjectNames(text: string): string[] {
+  return parseTerms(splitWords(text))
+    .filter((term) => term.category !== 'generic')
+    .map((term) => term.name);
+}
+
+/** Returns the statements of `sources`, by the count of `subjectNames` in each, then those with a number first. */
+export function rankQuotations(
+  sources: PromptSource[],
+  subjectNames: string[],
+): { text: string; marker: string }[] {
+  function getScore(text: string): number {
+    const matchCount = [...listTermNames(text)].filter((name) => subjectNames.includes(name)).length;
+    return matchCount + (/\d/.test(text) ? 0.5 : 0);
+  }
+  return sources
+    .flatMap(({ passage, marker }) => listStatements(passage).map((text) => ({ text, marker })))
+    .sort((first, second) => getScore(second.text) - getScore(first.text));
+}
+
+function listStatements(passage: string): string[] {
   const sentences = removeCitationMarkers(passage)
     .replace(HEADING_OR_TABLE_RULE_PATTERN, '')
     .split(SENTENCE_BOUNDARY_PATTERN)
-    .map((sentence) => collapseWhitespace(sentence.replace(MARKUP_PATTERN, '')).replaceAll(' | ', ', '))
-    .filter((sentence) => sentence !== '');
-  // A PDF's title line has the question's words, but states nothing.
-  const statements = sentences.filter((sentence) => /[.\d]/.test(sentence));
-  return (
-    statements.sort((first, second) => countMatches(second) - countMatches(first))[0] ?? sentences[0] ?? ''
-  );
+    .map((sentence) => collapseWhitespace(sentence.replace(MARKUP_PATTERN, '')).replaceAll(' | ', ', '));
+  // A title line, a table's header and a page number state nothing.
+  return sentences.filter((sentence) => /[.\d]/.test(sentence) && !/\bpage \d/i.test(sentence));
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import catalog from './guidelines.json';
+import catalog from './guidelines.json' with { type: 'json' };
 
 export const GUIDELINE_TOPICS = [
   'cpb',

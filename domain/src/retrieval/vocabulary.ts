@@ -83,7 +83,7 @@ bis, bispectral index
 eeg, electroencephalogram, electroencephalography > brain
 rewarming > temperature, warm
 hypothermia, hypothermic > temperature, cooling
-hyperthermia, hyperthermic, overheat > temperature, rewarming
+hyperthermia, hyperthermic, overheat, overheated > temperature, rewarming
 normothermia, normothermic > temperature
 malignant hyperthermia, mh
 nasopharyngeal, nasopharynx, np

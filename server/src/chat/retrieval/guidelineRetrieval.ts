@@ -36,8 +36,8 @@ const MAX_FURTHER_READING_COUNT = 3;
 const MIN_SCORE_RATIO = 0.4;
 const MIN_SUBJECT_COVERAGE = 0.6;
 
-/** A perfusion term says more about a question's subject than an everyday word does. */
-const SUBJECT_WEIGHT_BY_CATEGORY = { perfusion: 2, general: 1.5, unlisted: 1, generic: 0 };
+/** A vocabulary concept says more about a question's subject than an unlisted word does. */
+const SUBJECT_WEIGHT_BY_CATEGORY = { perfusion: 2, general: 2, unlisted: 1, generic: 0 };
 
 // The catalog writes the test as "ACT", so this is the verb.
 const VERB_ACT_PATTERN = /\bact\b/g;

@@ -37,7 +37,8 @@ const MAX_QUESTION_COUNT = 3;
 const MAX_WORD_COUNT = 160;
 const GENERIC_TERM_WEIGHT = 0.3;
 const UBIQUITOUS_TERM_WEIGHT = 0.5;
-const PREVIOUS_QUESTION_WEIGHT = 0.7;
+const GENERAL_TERM_WEIGHT = 0.75;
+const PREVIOUS_QUESTION_WEIGHT = 0.6;
 /** An indexed word of this length that the vocabulary lacks is usually a drug or a device. */
 const MIN_TECHNICAL_WORD_LENGTH = 10;
 
@@ -110,7 +111,8 @@ function parseQuestion(text: string, { dictionary, isIndexed }: QueryContext): P
 
 function getTermWeight(term: Term): number {
   if (isGenericTerm(term)) return GENERIC_TERM_WEIGHT;
-  return UBIQUITOUS_NAMES.includes(term.name) ? UBIQUITOUS_TERM_WEIGHT : 1;
+  if (UBIQUITOUS_NAMES.includes(term.name)) return UBIQUITOUS_TERM_WEIGHT;
+  return term.category === 'general' ? GENERAL_TERM_WEIGHT : 1;
 }
 
 export function isGenericTerm(term: Term): boolean {

@@ -1,4 +1,4 @@
-import type { ChatRequest, DoneEvent } from '@primed/domain';
+import { MAX_SOURCE_COUNT, type ChatRequest, type DoneEvent } from '@primed/domain';
 import { retrieveGuidelines } from './guidelineRetrieval';
 import type { TeamIndex } from './teamIndex';
 
@@ -12,7 +12,7 @@ export function retrieveSources(
   const { sources: guidelineSources, furtherReadingIds } = retrieveGuidelines(questions);
   const teamSources = teamIndex?.searchItems(questions, sharedItemId) ?? [];
   return {
-    sources: [...guidelineSources, ...teamSources].map((source, index) => ({
+    sources: [...guidelineSources, ...teamSources].slice(0, MAX_SOURCE_COUNT).map((source, index) => ({
       citationIndex: index + 1,
       ...source,
     })),

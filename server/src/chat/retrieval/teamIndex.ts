@@ -38,14 +38,25 @@ interface ItemPassage extends IndexedPassage, TextPassage {
   pageNumber: number | undefined;
 }
 
-export const MAX_ITEM_COUNT = 8;
-/** Each page is a source of its own. With the guidelines, these counts add up to at most MAX_SOURCE_COUNT. */
+const MAX_ITEM_COUNT = 8;
+/** Each page is a source of its own. `textLength` leaves room for omission marks within MAX_PASSAGE_LENGTH. */
 const ITEM_LIMITS = { sourceCount: 2, textLength: 2400 };
-const PINNED_ITEM_LIMITS = { sourceCount: 3, textLength: 5600 };
+const FIRST_ITEM_LIMITS = { sourceCount: 4, textLength: 5600 };
 
 const MIN_ITEM_SCORE_RATIO = 0.2;
 const MIN_PAGE_SCORE_RATIO = 0.6;
 const PASSAGES_PER_EVENT_LOOP_TURN = 25;
+
+/** Concepts that apply to any subject: "myocardial protection" is no match for "kidney protection". */
+const QUALIFIER_NAMES = [
+  'protection',
+  'failure',
+  'indication',
+  'reaction',
+  'resistance',
+  'setup',
+  'initiation',
+];
 
 export function createTeamIndex(teamId: string): TeamIndex {
   const passageIndex = createPassageIndex<ItemPassage>();
@@ -76,11 +87,11 @@ export function createTeamIndex(teamId: string): TeamIndex {
       return [...itemIds]
         .filter((itemId) => passagesByItemId.has(itemId))
         .slice(0, MAX_ITEM_COUNT)
-        .flatMap((itemId) =>
+        .flatMap((itemId, itemIndex) =>
           buildItemSources(
             passagesByItemId.get(itemId) ?? [],
             matches.filter((match) => match.passage.itemId === itemId),
-            itemId === pinnedItemId ? PINNED_ITEM_LIMITS : ITEM_LIMITS,
+            itemIndex === 0 ? FIRST_ITEM_LIMITS : ITEM_LIMITS,
           ),
         )
         .map((source) => ({ ...source, teamId }));
@@ -111,18 +122,17 @@ function rankItemIds(query: Query, matches: PassageMatch<ItemPassage>[]): string
   return dropWeakMatches(relevantMatches, MIN_ITEM_SCORE_RATIO).map((match) => match.passage.itemId);
 }
 
-/** A question that may be off topic needs most of its subject terms to match. Any other needs one. */
+/** A question that may be off topic must match in most of its subject. Any other, in more than a qualifier. */
 function isRelevant(query: Query, { matchedNames }: PassageMatch<ItemPassage>): boolean {
   const contentTerms = query.terms.filter((term) => !isGenericTerm(term));
   const specificTerms = contentTerms.filter((term) => !UBIQUITOUS_NAMES.includes(term.name));
   const subjectTerms = specificTerms.length > 0 ? specificTerms : contentTerms;
-  const matchedWeight = sumWeights(
-    subjectTerms.filter((term) =>
-      [term.name, ...term.broaderNames].some((name) => matchedNames.includes(name)),
-    ),
+  const matchedTerms = subjectTerms.filter((term) =>
+    [term.name, ...term.broaderNames].some((name) => matchedNames.includes(name)),
   );
-  const mayBeOffTopic = !query.isClinical && query.hasUnknownTerm;
-  return matchedWeight > (mayBeOffTopic ? sumWeights(subjectTerms) / 2 : 0);
+  const coverage = sumWeights(matchedTerms) / sumWeights(subjectTerms);
+  if (!query.isClinical && query.hasUnknownTerm) return coverage > 0.5;
+  return coverage >= 0.5 || matchedTerms.some((term) => !QUALIFIER_NAMES.includes(term.name));
 }
 
 /** Returns one source for each of the item's best pages, with the best passages that fit `limits`. */
