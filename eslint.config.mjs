@@ -66,6 +66,8 @@ export default defineConfig(
   {
     files: TEST_FILES,
     rules: {
+      // Playwright reads a fixture's dependencies from its first parameter, which can be `{}`.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },

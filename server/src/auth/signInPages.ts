@@ -1,10 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import escapeHtml from 'escape-html';
 import { CODE_LIFETIME_MINUTES } from './signInLimits';
 
 /** The query of the app's sign-in link, which every form repeats in hidden fields. */
 export type SignInQuery = { redirect_uri: string; state: string; code_challenge: string };
 
+export const FONT = readFileSync(
+  createRequire(import.meta.url).resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'),
+);
 const STYLESHEET = readFileSync(new URL('assets/signIn.css', import.meta.url), 'utf8');
 const MARK = readFileSync(new URL('assets/mark.svg', import.meta.url), 'utf8');
 

@@ -7,7 +7,7 @@ import { ApiError, toApiError } from '../errors';
 import { consumeRateLimit } from '../rateLimit';
 import { createAuthorizationCode } from './authorizationCodes';
 import { REQUESTS_PER_IP } from './signInLimits';
-import { renderCodePage, renderEmailPage, renderErrorPage } from './signInPages';
+import { FONT, renderCodePage, renderEmailPage, renderErrorPage } from './signInPages';
 import { sendVerificationCode, verifyCode } from './verificationCodes';
 
 const APP_REDIRECT_URI = 'primed://auth';
@@ -25,7 +25,7 @@ export async function registerSignInRoutes(scope: Server, dependencies: Dependen
   });
   // Browsers apply form-action to the redirect that follows a submission, so it must allow the app's scheme.
   const redirectSchemes = redirectUris.map((uri) => new URL(uri).protocol).join(' ');
-  const securityPolicy = `default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${redirectSchemes}`;
+  const securityPolicy = `default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${redirectSchemes}`;
 
   function sendPage(reply: FastifyReply, statusCode: number, html: string): FastifyReply {
     return reply
@@ -41,6 +41,10 @@ export async function registerSignInRoutes(scope: Server, dependencies: Dependen
     if (statusCode >= 500) request.log.error({ err: error }, 'Sign-in request failed');
     return sendPage(reply, statusCode, renderErrorPage(statusCode));
   });
+
+  scope.get('/auth/font.woff2', { schema: { hide: true } }, (_request, reply) =>
+    reply.type('font/woff2').header('cache-control', 'max-age=86400').send(FONT),
+  );
 
   scope.get('/auth/sign-in', { schema: { querystring: querySchema } }, (request, reply) =>
     sendPage(reply, 200, renderEmailPage(request.query)),

@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('/auth/font.woff2');
+}
+
 :root {
   color-scheme: light dark;
   --background: #f8fafc;
