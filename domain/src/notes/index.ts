@@ -1,1 +1,2 @@
+export * from './htmlText';
 export * from './note';

@@ -1,0 +1,3 @@
+import type { Transaction } from './localDatabase';
+
+export async function failInterruptedMessages(_transaction: Transaction): Promise<void> {}

@@ -1,0 +1,26 @@
+import { openSettings } from 'expo-linking';
+import type { DeviceAdapters } from '../deviceAdapters';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeFileSystem } from './nativeFileSystem';
+import { nativePdfView } from './nativePdfView';
+import { nativePrint } from './nativePrint';
+import { nativeRichText } from './nativeRichText';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSharing } from './nativeSharing';
+import { nativeSignInBrowser } from './nativeSignInBrowser';
+import { nativeSqlite } from './nativeSqlite';
+import { nativeVoice } from './nativeVoice';
+
+export const nativeAdapters: DeviceAdapters = {
+  sqlite: nativeSqlite,
+  secureStorage: nativeSecureStorage,
+  fileSystem: nativeFileSystem,
+  sharing: nativeSharing,
+  signInBrowser: nativeSignInBrowser,
+  openSettings,
+  DatePicker: NativeDatePicker,
+  ...nativePdfView,
+  ...nativePrint,
+  ...nativeRichText,
+  ...nativeVoice,
+};

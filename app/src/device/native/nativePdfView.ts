@@ -1,0 +1,3 @@
+import type { PdfViewAdapter } from '../pdfView';
+
+export const nativePdfView: PdfViewAdapter = {};

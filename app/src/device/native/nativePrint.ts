@@ -1,0 +1,3 @@
+import type { PrintAdapter } from '../print';
+
+export const nativePrint: PrintAdapter = {};

@@ -1,0 +1,3 @@
+import type { RichTextAdapter } from '../richText';
+
+export const nativeRichText: RichTextAdapter = {};

@@ -1,0 +1,3 @@
+import type { VoiceAdapters } from '../voice';
+
+export const nativeVoice: VoiceAdapters = {};

@@ -1,0 +1,1 @@
+export type PdfViewAdapter = Record<never, never>;

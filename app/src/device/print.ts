@@ -1,0 +1,1 @@
+export type PrintAdapter = Record<never, never>;

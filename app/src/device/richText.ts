@@ -1,0 +1,1 @@
+export type RichTextAdapter = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { SyncTask } from './syncTask';
+
+export const TEAM_SYNC_TASKS: SyncTask[] = [];
