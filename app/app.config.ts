@@ -1,0 +1,72 @@
+import type { ExpoConfig } from 'expo/config';
+
+const MICROPHONE_PERMISSION = 'Primed uses the microphone while you dictate a question.';
+
+const config: ExpoConfig = {
+  name: 'Primed',
+  slug: 'primed',
+  scheme: 'primed',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.primed.perfusion',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Replaces the default, which allows cleartext HTTP to any host. The dev API is on the local network.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: 'app.primed.perfusion',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/adaptiveIconForeground.png',
+      monochromeImage: './src/assets/adaptiveIconForeground.png',
+      backgroundImage: './src/assets/adaptiveIconBackground.png',
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/splashIcon.png',
+        imageWidth: 112,
+        backgroundColor: '#F8FAFC',
+        dark: { backgroundColor: '#0D0D0D' },
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Primed uses the camera to photograph a circuit, a cannula, equipment or a document.',
+        photosPermission: 'Primed attaches the photos that you choose to a question, a note or a team item.',
+        // `false` would also remove RECORD_AUDIO, which dictation needs.
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        speechRecognitionPermission:
+          'Primed turns your dictation into text on this phone. Audio never leaves it.',
+      },
+    ],
+    'expo-sqlite',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    '@config-plugins/react-native-pdf',
+  ],
+};
+
+export default config;

@@ -1,0 +1,27 @@
+const ES_MODULE_PACKAGES = [
+  '(@|jest-|lucide-)?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@10play',
+  'marked',
+  'github-slugger',
+  'stemmer',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/jestSetup.tsx'],
+  })),
+};

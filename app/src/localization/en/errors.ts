@@ -1,0 +1,28 @@
+import type { AppErrorCode } from '../../services/appError';
+
+export const errors = {
+  assistant_timeout: 'The answer took too long.',
+  assistant_unavailable: 'The assistant isn’t available right now.',
+  conflict: 'Someone else changed this. Refresh and try again.',
+  file_not_found: 'The attached file is no longer available.',
+  forbidden: 'Only a team admin can do that.',
+  internal_error: 'Something went wrong on our side. Try again shortly.',
+  invalid_authorization_code: 'That sign-in has expired. Sign in again.',
+  invalid_record: 'Some of its details weren’t accepted. Open it and check them.',
+  invalid_request: 'Some details weren’t accepted. Check them and try again.',
+  invalid_response: 'This network is blocking Primed. You may need to sign in to the Wi-Fi.',
+  invite_not_found: 'That code isn’t valid, or it has expired. Ask an admin for a new one.',
+  last_admin: 'Make someone else an admin before you leave.',
+  limit_exceeded: 'The limit has been reached. Remove something first.',
+  network_failed: 'Can’t reach Primed. Check your connection.',
+  not_found: 'This is no longer available.',
+  payload_too_large: 'That file is larger than 20 MB.',
+  rate_limited: 'Busy, try again shortly.',
+  service_unavailable: 'Primed is briefly unavailable. Try again shortly.',
+  stale_edit: 'Someone saved a newer version first.',
+  storage_failed: 'Couldn’t save on this phone. Free up some space and try again.',
+  storage_quota_exceeded: 'Your account has no space left for files.',
+  unauthorized: 'Your session has ended. Sign in again.',
+  unknown: 'Something went wrong. Try again.',
+  unsupported_media_type: 'Choose a PDF, JPEG or PNG file.',
+} as const satisfies Record<AppErrorCode, string>;

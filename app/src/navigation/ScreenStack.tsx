@@ -1,0 +1,25 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import type { ScreenComponents, ScreenName } from './screenParams';
+
+const Stack = createNativeStackNavigator();
+
+interface ScreenStackProps {
+  screens: ScreenComponents;
+  initialScreen: ScreenName;
+  animation?: NativeStackNavigationOptions['animation'];
+}
+
+/** No screen is presented as a native modal, which would cover the app's sheets, dialogs and toasts. */
+export function ScreenStack({ screens, initialScreen, animation }: ScreenStackProps): ReactNode {
+  return (
+    <Stack.Navigator initialRouteName={initialScreen} screenOptions={{ headerShown: false, animation }}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ScreenComponents } from '../../navigation/screenParams';
+
+export type CertificationParams = Record<never, never>;
+
+export const TAB_SCREENS: ScreenComponents = {};
+export const FULL_SCREENS: ScreenComponents = {};

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+interface AppearanceState {
+  appearance: Appearance;
+  setAppearance(appearance: Appearance): void;
+}
+
+export const useAppearanceStore = create<AppearanceState>()(
+  persist((set) => ({ appearance: 'system', setAppearance: (appearance) => void set({ appearance }) }), {
+    name: 'appearance',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
