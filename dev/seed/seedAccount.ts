@@ -35,7 +35,10 @@ export async function createSeedAccount(
       throw new Error(`${method} ${url} returned ${response.statusCode}: ${response.body}`);
     return response.json();
   };
+  return createSeedClient(user, sendRequest);
+}
 
+export function createSeedClient(user: User, sendRequest: SeedAccount['sendRequest']): SeedAccount {
   return {
     user,
     sendRequest,

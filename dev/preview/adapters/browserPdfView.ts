@@ -1,0 +1,3 @@
+import type { PdfViewAdapter } from '@primed/app/src/device/pdfView';
+
+export const browserPdfView: PdfViewAdapter = {};

@@ -1,0 +1,3 @@
+import type { RichTextAdapter } from '@primed/app/src/device/richText';
+
+export const browserRichText: RichTextAdapter = {};
