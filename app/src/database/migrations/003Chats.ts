@@ -5,8 +5,19 @@ export const CHATS_MIGRATION = `
   CREATE INDEX chats_updated_at ON chats (updated_at);
   ${defineSearchIndex('chats')}
 
-  ${defineRecordTable('messages', ["chat_id TEXT AS (data ->> 'chatId')", "created_at TEXT AS (data ->> 'createdAt')"])}
+  ${defineRecordTable('messages', [
+    "chat_id TEXT AS (data ->> 'chatId')",
+    "created_at TEXT AS (data ->> 'createdAt')",
+    "status TEXT AS (data ->> 'status')",
+  ])}
   CREATE INDEX messages_chat_id ON messages (chat_id, created_at);
+  CREATE INDEX messages_incomplete ON messages (status) WHERE status IN ('sending', 'streaming');
   ${defineSearchIndex('messages', [1, 2, 3])}
   ${defineFileReferences('messages', "new.data -> 'imageUrls'")}
+
+  CREATE TABLE drafts (
+    id TEXT PRIMARY KEY CHECK (id = 'question'),
+    data TEXT NOT NULL
+  );
+  ${defineFileReferences('drafts', "new.data -> 'imageUrls'")}
 `;

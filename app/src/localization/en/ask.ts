@@ -1,1 +1,3 @@
-export const ask = {} as const;
+export const ask = {
+  footer: 'Educational reference — verify against your protocols.',
+} as const;
