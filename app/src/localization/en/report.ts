@@ -1,1 +1,3 @@
-export const report = {} as const;
+export const report = {
+  csv: { fileName: 'primed-logbook-{{date}}.csv', empty: 'There are no cases to export yet.' },
+} as const;
