@@ -1,0 +1,16 @@
+import type { SharedItemContent } from '@primed/domain';
+import { normalizeSearchText } from '../textSearch';
+
+/** Returns the text that is indexed and shown in search results. It starts with the title. */
+export function buildItemSearchText({ title, body, items, fileName }: SharedItemContent): string {
+  const stepTexts = items?.map((step) => step.text) ?? [];
+  return normalizeSearchText([title, removeMarkdownSyntax(body), ...stepTexts, fileName].join('\n'));
+}
+
+function removeMarkdownSyntax(markdown: string): string {
+  return markdown
+    .replace(/^[ |:-]+$/gm, '')
+    .replace(/^ *(?:#+|>|[-*+]) +/gm, '')
+    .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
+    .replace(/\\(\W)|[*_`|]/g, '$1');
+}
