@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -9,8 +10,8 @@ export function BottomSheetModal({ ref, children }) {
     present: () => setIsPresented(true),
     dismiss: () => setIsPresented(false),
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
 
-export const BottomSheetModalProvider = ({ children }) => children;
+export const BottomSheetModalProvider = PortalProvider;
 export const BottomSheetScrollView = ScrollView;
