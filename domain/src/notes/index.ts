@@ -1,2 +1,5 @@
+export * from './folderTree';
 export * from './htmlText';
+export * from './linkUrl';
 export * from './note';
+export * from './sanitizeNoteHtml';
