@@ -5,12 +5,16 @@ import { REPOSITORY_DIRECTORY } from './environment';
 
 export const PREVIEW_DIRECTORY = join(REPOSITORY_DIRECTORY, 'dev/preview');
 
-/** Copies SQLite's WebAssembly build to the preview's static files. */
+/** Copies SQLite's WebAssembly build and PDF.js to the preview's static files. */
 export function copyPreviewAssets(): void {
-  const sourceDirectory = dirname(
-    createRequire(import.meta.url).resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
-  );
-  for (const fileName of ['sqlite3.mjs', 'sqlite3.wasm']) {
-    cpSync(join(sourceDirectory, fileName), join(PREVIEW_DIRECTORY, 'public/sqlite', fileName));
+  copyModuleFiles('@sqlite.org/sqlite-wasm/sqlite3.wasm', ['sqlite3.mjs', 'sqlite3.wasm'], 'sqlite');
+  copyModuleFiles('unpdf', ['pdfjs.mjs'], 'pdfjs');
+}
+
+/** Copies `fileNames` from the directory that `moduleName` resolves into, to public/`outputDirectory`. */
+function copyModuleFiles(moduleName: string, fileNames: string[], outputDirectory: string): void {
+  const sourceDirectory = dirname(createRequire(import.meta.url).resolve(moduleName));
+  for (const fileName of fileNames) {
+    cpSync(join(sourceDirectory, fileName), join(PREVIEW_DIRECTORY, 'public', outputDirectory, fileName));
   }
 }

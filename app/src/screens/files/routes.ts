@@ -1,6 +1,5 @@
 import type { ScreenComponents } from '../../navigation/screenParams';
-
-export type FileParams = Record<never, never>;
+import { FileViewerScreen } from './FileViewerScreen';
 
 export const TAB_SCREENS: ScreenComponents = {};
-export const FULL_SCREENS: ScreenComponents = {};
+export const FULL_SCREENS: ScreenComponents = { FileViewer: FileViewerScreen };

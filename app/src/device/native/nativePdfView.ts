@@ -1,3 +1,0 @@
-import type { PdfViewAdapter } from '../pdfView';
-
-export const nativePdfView: PdfViewAdapter = {};
