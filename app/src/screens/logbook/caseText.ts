@@ -20,12 +20,12 @@ export function formatCaseSubtitle(fields: CaseFields, searchText = ''): string 
   const matchingDetails = details.filter((text) =>
     splitByMatches(text, searchText).some((segment) => segment.isMatch),
   );
-  const times = MINUTE_FIELDS_BY_PRIORITY.filter((name) => fields[name])
-    .slice(0, MAX_SUBTITLE_TIME_COUNT)
-    .map((name) => t(`logbook.row.${name}`, { minutes: fields[name] }));
+  const times = MINUTE_FIELDS_BY_PRIORITY.flatMap((name) =>
+    fields[name] ? t(`logbook.row.${name}`, { minutes: fields[name] }) : [],
+  );
 
   if (matchingDetails.length > 0)
     return joinDetails(matchingDetails.map((text) => createSnippet(text, searchText)));
-  if (times.length > 0) return joinDetails(times);
+  if (times.length > 0) return joinDetails(times.slice(0, MAX_SUBTITLE_TIME_COUNT));
   return createSnippet(details[0] ?? '', '');
 }

@@ -1,6 +1,9 @@
 import type { ScreenComponents } from '../../navigation/screenParams';
+import { CaseFormScreen } from './form/CaseFormScreen';
+import { LogbookScreen } from './list/LogbookScreen';
+import { StatsScreen } from './stats/StatsScreen';
 
 export type LogbookParams = Record<never, never>;
 
-export const TAB_SCREENS: ScreenComponents = { Logbook: () => null };
-export const FULL_SCREENS: ScreenComponents = {};
+export const TAB_SCREENS: ScreenComponents = { Logbook: LogbookScreen, Stats: StatsScreen };
+export const FULL_SCREENS: ScreenComponents = { CaseForm: CaseFormScreen };

@@ -1,0 +1,3 @@
+export function sumCaseCounts(groups: { caseCount: number }[]): number {
+  return groups.reduce((total, group) => total + group.caseCount, 0);
+}
