@@ -42,7 +42,7 @@ export async function saveServerItems(transaction: Transaction, items: SharedIte
   await writeItemRows(transaction, 'shared_items', items);
 }
 
-/** Removes items that the server no longer has. Their unsent or rejected saves stay. */
+/** Removes items that the server no longer has, and their queued deletions. Their saves and drafts stay. */
 export async function deleteServerItems(transaction: Transaction, itemIds: string[]): Promise<void> {
   const parameters = [JSON.stringify(itemIds)];
   await transaction.runStatement(

@@ -88,6 +88,11 @@ export async function listTeamMembers(reader: Reader, teamId: string): Promise<T
   return rows.map((row) => JSON.parse(row.data));
 }
 
+export async function hasOtherAdmin(reader: Reader, teamId: string, userId: string): Promise<boolean> {
+  const members = await listTeamMembers(reader, teamId);
+  return members.some((member) => member.role === 'admin' && member.userId !== userId);
+}
+
 /** Does nothing if the team is not cached. */
 export async function replaceTeamMembers(
   transaction: Transaction,

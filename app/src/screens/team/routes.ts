@@ -1,6 +1,20 @@
 import type { ScreenComponents } from '../../navigation/screenParams';
+import { JoinTeamScreen } from './JoinTeamScreen';
+import { TeamInvitesScreen } from './TeamInvitesScreen';
+import { TeamMembersScreen } from './TeamMembersScreen';
+import { TeamScreen } from './TeamScreen';
+import { TeamsScreen } from './TeamsScreen';
 
-export type TeamParams = Record<never, never>;
+export type TeamParams = {
+  JoinTeam: undefined;
+  TeamInvites: { teamId: string };
+};
 
-export const TAB_SCREENS: ScreenComponents = { Teams: () => null };
+export const TAB_SCREENS: ScreenComponents = {
+  Teams: TeamsScreen,
+  Team: TeamScreen,
+  TeamMembers: TeamMembersScreen,
+  TeamInvites: TeamInvitesScreen,
+  JoinTeam: JoinTeamScreen,
+};
 export const FULL_SCREENS: ScreenComponents = {};

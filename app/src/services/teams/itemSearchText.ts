@@ -7,6 +7,7 @@ export function buildItemSearchText({ title, body, items, fileName }: SharedItem
   return normalizeSearchText([title, removeMarkdownSyntax(body), ...stepTexts, fileName].join('\n'));
 }
 
+/** Approximate, because lexing a downloaded page of 50 bodies would block the JavaScript thread. */
 function removeMarkdownSyntax(markdown: string): string {
   return markdown
     .replace(/^[ |:-]+$/gm, '')

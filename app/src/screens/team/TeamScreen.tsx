@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useTeam } from '../../hooks/useTeams';
+import type { ScreenProps } from '../../navigation/screenParams';
+import { TeamHeaderActions } from './TeamHeaderActions';
+import { TeamQueryView } from './TeamQueryView';
+import { TeamTabs } from './TeamTabs';
+import { useSyncOnMount } from './useSyncOnMount';
+
+export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
+  const teamQuery = useTeam(route.params.teamId);
+  useSyncOnMount();
+  return (
+    <Screen>
+      <Header title={teamQuery.data?.name} isTitleLeading>
+        {teamQuery.data && <TeamHeaderActions team={teamQuery.data} />}
+      </Header>
+      <SyncBanner />
+      <TeamQueryView query={teamQuery}>{(team) => <TeamTabs team={team} />}</TeamQueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Invite, Team } from '@primed/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../components/toasts';
+import { getErrorCode } from '../../services/appError';
+import { createInvite } from '../../services/teams/teamApi';
+import { useAccount } from '../../store/AuthContext';
+import type { InviteSheetProps } from './InviteSheet';
+import { useOnlineAction } from './useOnlineAction';
+
+export const INVITES_QUERY_KEY = 'invites';
+
+interface InviteSheetControls {
+  sheetProps: InviteSheetProps;
+  showInvite(invite: Invite): void;
+  /** Opens the sheet at once, and shows the code when the server has created it. */
+  showNewInvite(): void;
+}
+
+export function useInviteSheet(team: Team): InviteSheetControls {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const runOnline = useOnlineAction();
+  const [isVisible, setIsVisible] = useState(false);
+  const [invite, setInvite] = useState<Invite | null>(null);
+
+  function showInvite(shownInvite: Invite | null): void {
+    setInvite(shownInvite);
+    setIsVisible(true);
+  }
+
+  async function createAndShowInvite(): Promise<void> {
+    showInvite(null);
+    try {
+      setInvite(await createInvite(account, team.id));
+      await queryClient.invalidateQueries({ queryKey: [INVITES_QUERY_KEY] });
+    } catch (error) {
+      setIsVisible(false);
+      if (getErrorCode(error) === 'limit_exceeded') showToast(t('team.invite.limitReached'), 'error');
+      else showErrorToast(error);
+    }
+  }
+
+  return {
+    sheetProps: { isVisible, teamName: team.name, invite, onClose: () => setIsVisible(false) },
+    showInvite,
+    showNewInvite: () => runOnline(createAndShowInvite),
+  };
+}
