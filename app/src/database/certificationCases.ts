@@ -4,14 +4,9 @@ import {
   type CertificationPeriod,
   type CertificationProgress,
 } from '@primed/domain';
+import type { DateRange } from './cases';
 import type { Reader } from './localDatabase';
 import { selectRecords, type LocalRecord } from './records';
-
-/** Dates are local `YYYY-MM-DD` and inclusive. Null leaves that end open. */
-export interface DateRange {
-  startDate: string | null;
-  endDate: string | null;
-}
 
 /** The progress toward `goal` in one period, with all cases of that period. */
 export interface GoalStatus {

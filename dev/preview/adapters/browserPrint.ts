@@ -1,3 +1,10 @@
 import type { PrintAdapter } from '@primed/app/src/device/print';
 
-export const browserPrint: PrintAdapter = {};
+/** A page cannot render a PDF, so the document opens in a new tab whose print dialog can save one. */
+export const browserPrint: PrintAdapter = {
+  async sharePdf({ fileName, html }) {
+    const tab = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+    if (!tab) throw new Error(`The browser blocked the tab for ${fileName}`);
+    tab.addEventListener('load', () => tab.print());
+  },
+};

@@ -1,7 +1,8 @@
 export * from './activityCredit';
 export * from './caseEntry';
+export { assignColumnField } from './caseFile/columnMapping';
 export * from './caseFile/fileLimits';
-export { formatCaseFile } from './caseFile/formatCaseFile';
+export { CASE_FIELDS, formatCaseFile } from './caseFile/formatCaseFile';
 export * from './caseFile/parseCaseFile';
 export * from './caseFile/selectNewCases';
 export * from './caseFile/types';

@@ -11,21 +11,18 @@ export const certification = {
       description: '40 activities from July 1 to June 30, at least 25 of them primary.',
       notice:
         'This count is an estimate from your logbook. The board decides what qualifies, so check its current rules before you file.',
-      rulesLink: 'Read the ABCP’s rules',
     },
     abcpExamEligibility: {
       name: 'ABCP exam eligibility',
       description: '75 CPB cases that you performed, and 10 pediatric ones performed or observed.',
       notice:
         'This count is an estimate from your logbook. The board has further requirements, such as ECMO or VAD cases, that Primed does not count. Check its current rules before you apply.',
-      rulesLink: 'Read the ABCP’s rules',
     },
     ebcpRenewal: {
       name: 'EBCP renewal',
       description: '40 cases with primary credit in each calendar year.',
       notice:
         'This count is an estimate from your logbook. The board decides what qualifies, so check its current rules before you renew.',
-      rulesLink: 'Read the EBCP’s rules',
     },
     custom: {
       name: 'Custom goal',
@@ -39,13 +36,10 @@ export const certification = {
     hint: 'Primed counts your logged cases toward it. You can change it at any time.',
     caseCount: 'Number of cases',
     caseCountInvalid: 'Enter a whole number from 1 to {{max, number}}.',
-    startDate: 'From',
-    endDate: 'To',
-    dateInvalid: 'Choose a later date.',
-    endBeforeStart: 'The end can’t be before the start.',
     save: 'Save goal',
     saved: 'Goal saved',
   },
+  rulesLink: 'Read the board’s rules',
   changeGoal: 'Change goal',
   removal: {
     action: 'Remove goal',
@@ -62,8 +56,6 @@ export const certification = {
   startsOn: 'starts {{date}}',
   endsOn: 'ends {{date}}',
   endedOn: 'ended {{date}}',
-  period: 'Period',
-  periodRange: '{{startDate}} – {{endDate}}',
   currentPeriod: 'Current period',
   filingPrompt: 'The year that ended {{endDate}} must be filed by {{deadline}}.',
   filingPromptAction: 'View that year',
@@ -94,6 +86,8 @@ export const certification = {
     performedCpb: 'Performed',
     pediatricCpb: 'Pediatric',
     anyCase: 'Counted',
+    overLimit: 'Over limit',
+    noCredit: 'No credit',
   },
   countingRules: {
     title: 'How cases count',
@@ -102,16 +96,12 @@ export const certification = {
     performedCpb: 'CPB in the student or primary role, unless you only observed.',
     pediatricCpb: 'CPB marked as pediatric, observed or not. One case can count toward both requirements.',
     anyCase: 'Every case between your dates, whatever its procedure and role.',
-    limit: 'The first {{limit, number}} of a period count.',
+    limit: '{{rule}} Only the first {{limit, number}} of a period count.',
     override: 'To change how a case counts, open it and look under “More details”.',
   },
   casesTitle: 'Cases',
   counted: 'Counted ({{count, number}})',
   notCounted: 'Not counted ({{count, number}})',
-  overLimit: 'Over limit',
-  noCredit: 'No credit',
   noCountedCases: 'No case counts toward this goal yet.',
   noUncountedCases: 'No case was left out.',
-  logCase: 'Log a case',
-  createReport: 'Create report',
 } as const;

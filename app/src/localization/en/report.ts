@@ -1,3 +1,45 @@
 export const report = {
   csv: { fileName: 'primed-logbook-{{date}}.csv', empty: 'There are no cases to export yet.' },
+  title: 'Report',
+  noCases: 'There are no cases in this period. Choose another one.',
+  name: 'Name',
+  nameRequired: 'Enter your name as your board knows it.',
+  credential: 'Credential',
+  credentialPlaceholder: 'Such as CCP or ECCP',
+  profileHint: 'Changes to your name and credential are saved to your profile.',
+  paperSize: 'Paper size',
+  paperSizes: { letter: 'US Letter', a4: 'A4' },
+  contents:
+    'The PDF has your totals, your progress toward a goal if you have one, signature lines and a numbered table of cases. Case notes are left out.',
+  share: 'Share PDF',
+  preparing: 'Preparing the PDF…',
+  pdf: {
+    fileName: 'primed-case-report-{{date}}.pdf',
+    title: 'Perfusion case report',
+    createdOn: 'Created {{date}}',
+    pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
+    totals: 'Totals',
+    bypassHours: 'Hours on bypass',
+    pediatricCases: 'Pediatric cases',
+    observedCases: 'Observed only',
+    allCases: 'All logged cases',
+    attestation:
+      'I confirm that this report, with {{caseCount}} on {{pageCount}} pages, is an accurate record of my clinical activity.',
+    signatures: {
+      perfusionist: 'Perfusionist’s signature',
+      verifier: 'Verifier’s signature',
+      verifierName: 'Verifier’s name and title',
+      date: 'Date',
+    },
+    notice:
+      'Created with Primed from the perfusionist’s own logbook. Progress is an estimate. This is not an official form of any certifying board.',
+    columns: {
+      number: '#',
+      caseRef: 'Ref.',
+      cpbMinutes: 'CPB (min)',
+      crossClampMinutes: 'Clamp (min)',
+      circArrestMinutes: 'Arrest (min)',
+      countLabel: 'Counts as',
+    },
+  },
 } as const;

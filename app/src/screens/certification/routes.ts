@@ -1,5 +1,9 @@
-import type { DateRange } from '../../database/certificationCases';
+import type { DateRange } from '../../database/cases';
 import type { ScreenComponents } from '../../navigation/screenParams';
+import { CaseImportScreen } from '../caseImport/CaseImportScreen';
+import { ReportScreen } from '../report/ReportScreen';
+import { CertificationGoalScreen } from './CertificationGoalScreen';
+import { CertificationScreen } from './CertificationScreen';
 
 export type CertificationParams = {
   /** Opens the period that contains `date`, by default today. */
@@ -8,5 +12,9 @@ export type CertificationParams = {
   Report: DateRange;
 };
 
-export const TAB_SCREENS: ScreenComponents = {};
-export const FULL_SCREENS: ScreenComponents = {};
+export const TAB_SCREENS: ScreenComponents = { Certification: CertificationScreen };
+export const FULL_SCREENS: ScreenComponents = {
+  CaseImport: CaseImportScreen,
+  CertificationGoal: CertificationGoalScreen,
+  Report: ReportScreen,
+};

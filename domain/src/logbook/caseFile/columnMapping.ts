@@ -96,25 +96,22 @@ function proposeFields(profiles: ColumnProfile[]): (CaseField | null)[] {
   return fields;
 }
 
-/** A field that `mapping` assigns is removed from the column that had it. */
-function applyMapping(
-  proposedFields: (CaseField | null)[],
-  mapping: CaseFileOptions['mapping'],
-): (CaseField | null)[] {
-  const fields = [...proposedFields];
-  for (let index = 0; index < fields.length; index++) {
-    const field = mapping?.[index];
-    if (field === undefined) continue;
-    if (field && fields.includes(field)) fields[fields.indexOf(field)] = null;
-    fields[index] = field;
-  }
-  return fields;
-}
-
 function getColumnUnit(header: string, field: CaseField | null): ColumnUnit | null {
   const unit = getHeaderUnit(header);
   const isApplicable = unit === 'fahrenheit' ? field === 'lowestTempC' : field?.endsWith('Minutes');
   return isApplicable ? unit : null;
+}
+
+/** Returns `columns` with `field` assigned to `columnIndex` and removed from the column that had it. */
+export function assignColumnField(
+  columns: CaseFileColumn[],
+  columnIndex: number,
+  field: CaseField | null,
+): CaseFileColumn[] {
+  return columns.map((column) => {
+    if (column.index === columnIndex) return { ...column, field, unit: getColumnUnit(column.header, field) };
+    return field && column.field === field ? { ...column, field: null, unit: null } : column;
+  });
 }
 
 /** Describes each column and proposes its field from the header and the values in `rows`. */
@@ -130,17 +127,22 @@ export function mapColumns(
     values: listColumnValues(rows, index),
   }));
   const proposedFields = proposeFields(profiles);
-  const fields = applyMapping(proposedFields, mapping);
-  return profiles.map(({ header, values, isPatientIdentifier }, index) => {
-    const field = fields[index] ?? null;
+  let columns = profiles.map(({ header, values, isPatientIdentifier }, index): CaseFileColumn => {
+    const field = proposedFields[index] ?? null;
     return {
       index,
       header,
       sampleValues: [...new Set(values)].slice(0, SAMPLE_VALUE_COUNT),
-      proposedField: proposedFields[index] ?? null,
+      proposedField: field,
       field,
       unit: getColumnUnit(header, field),
       isPatientIdentifier,
     };
   });
+  for (const index of headers.keys()) {
+    const field = mapping?.[index];
+    if (field !== undefined && field !== columns[index]?.field)
+      columns = assignColumnField(columns, index, field);
+  }
+  return columns;
 }

@@ -45,6 +45,8 @@ const COLUMNS_BY_FIELD: Record<keyof CaseFields, ExportColumn> = {
 
 const EXPORT_COLUMNS = Object.values(COLUMNS_BY_FIELD);
 
+/** Every field of a case, in the order of the export's columns. */
+export const CASE_FIELDS = Object.keys(COLUMNS_BY_FIELD) as (keyof CaseFields)[];
 export const EXPORT_HEADERS = EXPORT_COLUMNS.map(([header]) => header);
 
 export function formatCaseRow(fields: CaseFields): (string | number | null)[] {

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardSegment } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useBottomInset } from '../../components/Screen';
+import { SPACING } from '../../constants/layout';
+import { createStyles } from '../../constants/theme';
+import type { PreviewRow } from './importPreview';
+import { describePreviewRow } from './importText';
+
+interface RowListLayoutProps {
+  rows: PreviewRow[];
+  footer: ReactNode;
+  /** Scrolls with the list, above its first row. */
+  children: ReactNode;
+}
+
+/** A step whose body is a virtualized list of the file's rows. */
+export function RowListLayout({ rows, footer, children }: RowListLayoutProps): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = SPACING.md + useBottomInset();
+  return (
+    <>
+      <FlashList
+        data={rows}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        renderItem={({ item, index }) => {
+          const { title, lines } = describePreviewRow(item);
+          return (
+            <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+              <ListRow title={title} subtitle={lines.join('\n')} subtitleLineCount={0} />
+            </CardSegment>
+          );
+        }}
+      />
+      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,29 @@
+import { MAX_CASE_FILE_BYTES, type CaseFileError } from '@primed/domain';
+import type { FileSystem } from '../../device/storage';
+import { createDraft, type ImportDraft } from './importDraft';
+
+// FileSystem deletes by path only, so the picker's copy is moved to this path first.
+const TEMPORARY_PATH = 'case-import.tmp';
+
+export type FileError = Pick<CaseFileError, 'code' | 'rowNumber'>;
+export type PickedFileResult =
+  { draft: ImportDraft; fileError: null } | { draft: null; fileError: FileError };
+
+/** Parses the picker's copy of a file. Always deletes that copy, because it can hold patient names. */
+export async function readPickedFile(
+  fileSystem: FileSystem,
+  { name, uri }: { name: string; uri: string },
+): Promise<PickedFileResult> {
+  let bytes: Uint8Array;
+  try {
+    if ((await fileSystem.getSize(uri)) > MAX_CASE_FILE_BYTES)
+      return { draft: null, fileError: { code: 'file_too_large', rowNumber: null } };
+    bytes = await fileSystem.readBytes(uri);
+  } finally {
+    await fileSystem.moveFile(uri, TEMPORARY_PATH);
+    await fileSystem.deleteFile(TEMPORARY_PATH);
+  }
+  const draft = createDraft(name, bytes);
+  const { fileError } = draft.result;
+  return fileError ? { draft: null, fileError } : { draft, fileError: null };
+}
