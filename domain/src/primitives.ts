@@ -6,14 +6,14 @@ export const idSchema = z.uuid().toLowerCase();
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 
-/** An ISO 8601 instant within the range that JavaScript and PostgreSQL format alike. */
+/** An ISO 8601 instant, normalized to UTC with milliseconds so that timestamps compare as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .max(40)
-  .refine(
-    (value) => Date.parse(value) >= 0 && Date.parse(value) < MAX_TIMESTAMP_MS,
-    'timestamp_out_of_range',
-  );
+  .refine((value) => Date.parse(value) >= 0 && Date.parse(value) < MAX_TIMESTAMP_MS, {
+    error: 'timestamp_out_of_range',
+    abort: true,
+  })
+  .overwrite((value) => new Date(value).toISOString());
 
 /** A calendar date, `YYYY-MM-DD`, without a time zone. */
 export const dateSchema = z.iso

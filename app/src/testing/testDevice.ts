@@ -1,3 +1,4 @@
+import type { RecordData, RecordType, SessionResponse } from '@primed/domain';
 import { openLocalDatabase } from '../database/localDatabase';
 import { initializeProfile } from '../database/profile';
 import { deleteRecords, findRecord, saveRecords, selectRecords } from '../database/records';
@@ -11,8 +12,8 @@ import { createNodeStorage } from './nodeStorage';
  * nothing syncs until the test calls `runSync`.
  */
 export async function openTestDevice(
-  apiUrl,
-  { token, user },
+  apiUrl: string,
+  { token, user }: SessionResponse,
   { storage = createNodeStorage(), getTime = Date.now } = {},
 ) {
   const database = await openLocalDatabase(await storage.sqlite.openDatabase('test.db'), getTime);
@@ -33,14 +34,14 @@ export async function openTestDevice(
     files,
     signal,
     storage,
-    runSync: (task = recordSync, reportProgress = () => {}) =>
+    runSync: (task = recordSync, reportProgress = (_fraction: number | null) => {}) =>
       task.run({ database, api, files }, reportProgress),
-    saveRecord: (type, id, data) =>
+    saveRecord: (type: RecordType, id: string, data: RecordData) =>
       database.runTransaction((transaction) => saveRecords(transaction, type, [{ id, data }])),
-    deleteRecord: (type, id) =>
+    deleteRecord: (type: RecordType, id: string) =>
       database.runTransaction((transaction) => deleteRecords(transaction, type, [id])),
-    findRecord: (type, id) => findRecord(database, type, id),
-    listRecords: (type) => selectRecords(database, type, 'ORDER BY id'),
+    findRecord: <Type extends RecordType>(type: Type, id: string) => findRecord(database, type, id),
+    listRecords: <Type extends RecordType>(type: Type) => selectRecords(database, type, 'ORDER BY id'),
     async close() {
       await database.close();
       storage.deleteAll();

@@ -64,12 +64,7 @@ export async function validateRecords(
 
 function parseRecord(schemas: RecordDataSchemas, input: unknown): SyncRecord {
   const record = syncRecordSchema.parse(input);
-  return {
-    ...record,
-    // Normalized to UTC with milliseconds, so that timestamps compare as strings.
-    updatedAt: new Date(record.updatedAt).toISOString(),
-    data: record.isDeleted ? null : schemas[record.type].parse(record.data),
-  };
+  return { ...record, data: record.isDeleted ? null : schemas[record.type].parse(record.data) };
 }
 
 function describeIssues(error: z.ZodError): string {
