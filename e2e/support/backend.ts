@@ -1,29 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { createTemporaryDatabase } from '@primed/dev/databases';
 import { createSeedClient } from '@primed/dev/seed/seedAccount';
-import { startServerProcess } from '@primed/dev/serverProcess';
 import { signInOverHttp } from '@primed/dev/signInOverHttp';
+import { startTemporaryServer } from '@primed/dev/temporaryServer';
 import { DISCLAIMER_VERSION } from '@primed/domain';
 
 /** Starts the development API as a process of its own, on a temporary database with the seed data. */
 export async function startBackend() {
-  const database = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(join(tmpdir(), 'primed-media-'));
-  const environment = {
-    DATABASE_URL: database.url,
-    MEDIA_DIRECTORY: mediaDirectory,
-    PREVIEW_PORT: process.env.RUNNING_PREVIEW_PORT,
-  };
-  let serverProcess = await startServerProcess(environment);
-  const { url } = serverProcess;
+  const server = await startTemporaryServer({ PREVIEW_PORT: process.env.RUNNING_PREVIEW_PORT });
+  const { url } = server;
 
   return {
-    url,
-    databaseUrl: database.url,
-    mediaDirectory,
+    ...server,
 
     /** Signs in over HTTP as `email`, by default a new account, and accepts the disclaimer. */
     async createAccount(email = `${randomUUID().slice(0, 8)}@example.test`) {
@@ -50,20 +37,6 @@ export async function startBackend() {
         token: session.token,
         ...createSeedClient(await sendRequest('PATCH', '/me', acceptance), sendRequest),
       };
-    },
-
-    killServer: () => serverProcess.stop(),
-
-    /** Starts the server again at the same address. `overrides` are environment variables. */
-    async restartServer(overrides = {}) {
-      await serverProcess.stop();
-      serverProcess = await startServerProcess({ ...environment, PORT: new URL(url).port, ...overrides });
-    },
-
-    async close() {
-      await serverProcess.stop();
-      await database.drop();
-      await rm(mediaDirectory, { recursive: true });
     },
   };
 }
