@@ -1,0 +1,46 @@
+import { parseTerms, splitWords } from '@primed/domain';
+import type { TextSegment } from '../../services/textSearch';
+
+// A number with its separators, or a word with its hyphens, so that neither is highlighted in part.
+const WORD_PATTERN = /\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{N}\p{M}]*(?:-\p{L}[\p{L}\p{N}\p{M}]*)*/gu;
+
+/**
+ * Splits `text` into the terms that it shares with `query` and the text between them. Terms match as in
+ * retrieval: "ACT" matches "activated clotting time", but not "activity", and stop words match nothing.
+ */
+export function splitByTerms(text: string, query: string): TextSegment[] {
+  const queryTerms = parseTerms(splitWords(query)).filter((term) => term.category !== 'generic');
+  const queryNames = new Set(queryTerms.map((term) => term.name));
+  const words = [...text.matchAll(WORD_PATTERN)].flatMap(({ 0: match, index }) =>
+    splitWords(match).map((word) => ({ word, startIndex: index, endIndex: index + match.length })),
+  );
+  const normalizedWords = words.map(({ word }) => word);
+
+  const segments: TextSegment[] = [];
+  let textIndex = 0;
+  let wordIndex = 0;
+  for (const term of parseTerms(normalizedWords)) {
+    const termWords = term.text.split(' ');
+    const firstWordIndex = findSequenceIndex(normalizedWords, termWords, wordIndex);
+    wordIndex = firstWordIndex + termWords.length;
+    const firstWord = words[firstWordIndex];
+    const lastWord = words[wordIndex - 1];
+    const names = [term, ...termWords.flatMap((word) => parseTerms([word]))].map(({ name }) => name);
+    if (!firstWord || !lastWord || !names.some((name) => queryNames.has(name))) continue;
+
+    // Two terms can share one hyphenated word.
+    const startIndex = Math.max(firstWord.startIndex, textIndex);
+    segments.push(
+      { text: text.slice(textIndex, startIndex), isMatch: false },
+      { text: text.slice(startIndex, lastWord.endIndex), isMatch: true },
+    );
+    textIndex = lastWord.endIndex;
+  }
+  return [...segments, { text: text.slice(textIndex), isMatch: false }].filter((segment) => segment.text);
+}
+
+function findSequenceIndex(words: string[], sequence: string[], fromIndex: number): number {
+  let index = fromIndex;
+  while (index < words.length && sequence.some((word, offset) => words[index + offset] !== word)) index++;
+  return index;
+}
