@@ -13,11 +13,19 @@ export interface Question {
 export interface Draft extends Question {
   /** The open chat, or null for a new one. */
   chatId: string | null;
+  /** The message that the chat is scrolled to, or null for its last turn. */
+  anchorMessageId: string | null;
   newChatSource: SourceSelection;
 }
 
 export const GENERAL_SOURCE: SourceSelection = { teamId: null, sharedItemId: null };
-export const EMPTY_DRAFT: Draft = { chatId: null, newChatSource: GENERAL_SOURCE, text: '', imageUrls: [] };
+export const EMPTY_DRAFT: Draft = {
+  chatId: null,
+  anchorMessageId: null,
+  newChatSource: GENERAL_SOURCE,
+  text: '',
+  imageUrls: [],
+};
 
 export async function getDraft(reader: Reader): Promise<Draft> {
   const [row] = await reader.selectRows<{ data: string }>('SELECT data FROM drafts');

@@ -3,7 +3,8 @@ import { openTab, useAppNavigation } from '../navigation/screenParams';
 import { useChatService } from '../store/ChatProvider';
 
 interface ChatNavigation {
-  openChat(chatId: string): void;
+  /** Opens at `anchorMessageId`, or else at the last turn. */
+  openChat(chatId: string, anchorMessageId?: string | null): void;
   /** Keeps the team that was last chosen for a new chat. */
   startNewChat(): void;
   /** Starts a chat in which `sharedItemId` is retrieved first for every question. */
@@ -21,7 +22,7 @@ export function useOpenChat(): ChatNavigation {
   }
 
   return {
-    openChat: (chatId) => showAskScreen({ chatId }),
+    openChat: (chatId, anchorMessageId = null) => showAskScreen({ chatId, anchorMessageId }),
     startNewChat: () =>
       showAskScreen({
         chatId: null,

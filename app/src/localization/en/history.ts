@@ -1,1 +1,18 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  search: 'Search chats',
+  chatCount_one: '{{count}} chat',
+  chatCount_other: '{{count}} chats',
+  partialChatCount: '{{count}}+ chats',
+  pastWeek: 'Past week',
+  empty: {
+    title: 'No chats yet',
+    hint: 'Your questions and answers are saved here.',
+    action: 'Ask a question',
+  },
+  rename: { title: 'Rename chat', fieldLabel: 'Title' },
+  deletion: {
+    title: 'Delete this chat?',
+    message: '“{{title}}” and its answers will be deleted from all your devices.',
+  },
+} as const;

@@ -1,0 +1,115 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollViewProps } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
+import { createStyles } from '../../constants/theme';
+import type { SourceSelection } from '../../database/drafts';
+import type { Message } from '../../database/messages';
+import { groupIntoTurns, type Turn } from '../../services/chat/turns';
+import { ChatScrollView } from './ChatScrollView';
+import { TurnView } from './TurnView';
+
+const SCROLL_BUTTON_MIN_DISTANCE = 160;
+
+interface MessageListProps {
+  messages: Message[];
+  anchorMessageId: string | null;
+  source: SourceSelection;
+  viewportHeight: number;
+}
+
+/**
+ * Puts a new question at the top and lets its answer grow below it. Answers lead with their conclusion,
+ * so the list never follows the stream.
+ */
+export function MessageList({
+  messages,
+  anchorMessageId,
+  source,
+  viewportHeight,
+}: MessageListProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<Turn>>(null);
+  const scrollStateRef = useRef({ offset: 0, contentHeight: 0 });
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const turns = useMemo(() => groupIntoTurns(messages), [messages]);
+
+  const lastIndex = turns.length - 1;
+  const matchIndex = turns.findIndex(
+    ({ id, answer }) => id === anchorMessageId || answer?.id === anchorMessageId,
+  );
+  const anchorIndex = matchIndex < 0 ? lastIndex : matchIndex;
+  const [initialIndex] = useState(anchorIndex);
+  const scrolledIndexRef = useRef(anchorIndex);
+
+  useEffect(() => {
+    if (scrolledIndexRef.current === anchorIndex) return;
+    scrolledIndexRef.current = anchorIndex;
+    // The native view clamps the offset to its content, which includes a new turn only from the next frame on.
+    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index: anchorIndex, animated: true }));
+  }, [anchorIndex]);
+
+  function updateScrollState(changes: { offset: number } | { contentHeight: number }): void {
+    const { offset, contentHeight } = Object.assign(scrollStateRef.current, changes);
+    setIsFarFromEnd(contentHeight - offset - viewportHeight > SCROLL_BUTTON_MIN_DISTANCE);
+  }
+
+  // The key discards a recycled row's state. The last turn fills the viewport, so that it can scroll to the top.
+  const renderTurn = useCallback(
+    ({ item: { id, question, answer }, index }: { item: Turn; index: number }) => (
+      <TurnView
+        key={id}
+        question={question}
+        answer={answer}
+        source={source}
+        minHeight={index === lastIndex ? viewportHeight : 0}
+      />
+    ),
+    [source, lastIndex, viewportHeight],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={turns}
+        keyExtractor={(turn) => turn.id}
+        initialScrollIndex={initialIndex}
+        renderItem={renderTurn}
+        renderScrollComponent={renderScrollView}
+        onScroll={({ nativeEvent }) => updateScrollState({ offset: nativeEvent.contentOffset.y })}
+        onContentSizeChange={(_width, contentHeight) => updateScrollState({ contentHeight })}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          icon={ArrowDown}
+          size={18}
+          label={t('ask.scrollToEnd')}
+          style={styles.scrollButton}
+          onPress={() => listRef.current?.scrollToEnd()}
+        />
+      )}
+    </>
+  );
+}
+
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <ChatScrollView {...props} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  scrollButton: {
+    position: 'absolute',
+    right: SPACING.xl,
+    bottom: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.raised,
+  },
+}));
