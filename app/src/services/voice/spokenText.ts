@@ -8,20 +8,23 @@ const UNITS: Record<string, readonly [singular: string, plural: string]> = WORDS
 const UNIT = `(?:${Object.keys(UNITS)
   .sort((first, second) => second.length - first.length)
   .join('|')})(?![A-Za-z0-9])`;
-const NUMBER = String.raw`\d*\.?\d+(?:,\d{3})*`;
+const NUMBER = String.raw`\.?\d+(?:[.,]\d+)*`;
 
 const QUANTITY_PATTERN = new RegExp(`(${NUMBER}) ?(${UNIT})`, 'g');
 const NUMERATOR_PATTERN = new RegExp(`(^|[ (])(${UNIT})(?=/${UNIT})`, 'g');
 const DENOMINATOR_PATTERN = new RegExp(`/(${UNIT})`, 'g');
-const RANGE_PATTERN = new RegExp(
-  String.raw`(\d(?: ?(?:%|${UNIT}))?)(?:[-~]| ?– ?| [-~] )(?=[-−]?\.?\d)`,
-  'g',
-);
-const SUBTRACTION_PATTERN = / [-–] /g;
+const PER_QUANTITY_PATTERN = new RegExp(`([A-Za-z])/(?=${NUMBER} ?${UNIT})`, 'g');
+const RANGE_PATTERN = new RegExp(`(\\d(?: ?(?:%|${UNIT}))?)(?:[-–~]| [-–~] )(?=[-−]?\\.?\\d)`, 'g');
+// In a formula, a spaced dash before "=" or before a name is a subtraction. Elsewhere it is a range or a pause.
+const SUBTRACTION_PATTERN = / [-–] (?=[\d. ]*=|[A-Za-z(])/g;
 const NEGATIVE_SIGN_PATTERN = /(^|[ (])[-–](?=\.?\d)/g;
 const MULTIPLICATION_PATTERN = /([\w)]) ?\* ?(?=[\w(])|(\d) ?x ?(?=\d)/g;
-const RATIO_PATTERN = /\b(\d{1,2}):(?=(?:\d|\d{3,})\b)/g;
+const RATIO_PATTERN = /(\d):(?=\d)/g;
 const EXPONENT_PATTERN = /(\d)(?:\^(-?\d+)|(⁻?[⁰¹²³⁴-⁹]+))/g;
+
+// ISO dates, times of day, decades and fractions resemble ranges, ratios and units, but need no rewriting.
+const VERBATIM_PATTERN =
+  /(\b\d{4}-\d\d-\d\d\b|\b\d\d:\d\d\b|\b\d:\d\d ?[ap]\.?m\b|\b(?:19|20)\d0s\b|[¼-¾⅐-⅞])/i;
 
 // A synthesizer reads these as words: "act", "map", "pack-o-two".
 const INITIALISM_PATTERN = /\b(?:ACT|MAP|aPTT|IABP|VA|VV|Xa|(?:Fi|Fd|Pa|Pv|Sa|Sp|Sv|Scv|rS|[pPDV])C?O2i?)\b/g;
@@ -30,10 +33,17 @@ const INITIALISM_PATTERN = /\b(?:ACT|MAP|aPTT|IABP|VA|VV|Xa|(?:Fi|Fd|Pa|Pv|Sa|Sp
 export function toSpokenText(text: string): string {
   return text
     .split('\n')
-    .map((line) => collapseWhitespace(expandNotation(line.replace(/^\s*[-•] /, ''))))
+    .map((line) => expandLine(line.replace(/^\s*[-•] /, '')))
     .filter(Boolean)
     .map((line) => (/[.,:;?!]$/.test(line) ? line : `${line}.`))
     .join(' ');
+}
+
+function expandLine(line: string): string {
+  const parts = line.split(VERBATIM_PATTERN);
+  return collapseWhitespace(
+    parts.map((part) => (VERBATIM_PATTERN.test(part) ? part : expandNotation(part))).join(''),
+  );
 }
 
 function expandNotation(line: string): string {
@@ -49,7 +59,6 @@ function expandNotation(line: string): string {
 }
 
 function expandOperators(line: string): string {
-  // A spaced dash is a subtraction in a formula, and otherwise a range or a pause.
   let text = line.includes('=') ? line.replace(SUBTRACTION_PATTERN, ` ${WORDS.minus} `) : line;
   text = text
     .replace(RANGE_PATTERN, `$1 ${WORDS.range} `)
@@ -61,6 +70,7 @@ function expandOperators(line: string): string {
 
 function expandUnits(line: string): string {
   return line
+    .replace(PER_QUANTITY_PATTERN, `$1 ${WORDS.per} `)
     .replace(QUANTITY_PATTERN, (_match, amount, unit) => `${amount} ${getUnitName(unit, amount !== '1')}`)
     .replace(NUMERATOR_PATTERN, (_match, prefix, unit) => prefix + getUnitName(unit, true))
     .replace(DENOMINATOR_PATTERN, (_match, unit) => ` ${WORDS.per} ${getUnitName(unit, false)}`);
