@@ -1,0 +1,150 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_ITEM_FILE_NAME_LENGTH, truncateText, type SharedItem } from '@primed/domain';
+import { randomUUID } from 'expo-crypto';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormLayout } from '../../components/FormLayout';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { showToast } from '../../components/toasts';
+import type { LocalItem } from '../../database/sharedItemsView';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useLocalMutation } from '../../hooks/useLocalMutation';
+import type { ScreenParams } from '../../navigation/screenParams';
+import { playSuccessHaptic } from '../../services/haptics';
+import {
+  convertFormToContent,
+  createItemForm,
+  itemFormSchema,
+  type Attachment,
+  type ItemForm,
+} from '../../services/sharedItems/itemForm';
+import { saveItemForm } from '../../services/sharedItems/saveItemForm';
+import { useIsOnline } from '../../store/connectivityStore';
+import { useDocumentPicker, type ImportedFile } from '../files/useDocumentPicker';
+import { ItemContent, ItemHeading } from '../sharedItem/ItemContent';
+import { formatAuthor } from '../sharedItem/itemText';
+import { ItemFields } from './ItemFields';
+import { MarkdownToolbar } from './MarkdownToolbar';
+import { useTextFormatting } from './useTextFormatting';
+
+const MODES = ['write', 'preview'] as const;
+type Mode = (typeof MODES)[number];
+
+type ItemEditorProps = ScreenParams['SharedItemEditor'] & {
+  /** Read once into the form: a sync that changes or deletes the item keeps what the user typed. */
+  localItem: LocalItem | null;
+};
+
+export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [mode, setMode] = useState<Mode>('write');
+  const [unusedId] = useState(randomUUID);
+  const [initialItem] = useState(() => selectEditableItem(localItem));
+  const [initialValues] = useState(() => createItemForm(kind, initialItem, randomUUID));
+  const form = useForm<ItemForm>({ defaultValues: initialValues, resolver: zodResolver(itemFormSchema) });
+  const { isDirty } = form.formState;
+  const formatting = useTextFormatting(form);
+  const closeEditor = useDiscardConfirmation(isDirty);
+  const save = useLocalMutation(saveItemForm);
+  const picker = useDocumentPicker({
+    onPick: (file) => form.setValue('attachment', convertToAttachment(file), { shouldDirty: true }),
+  });
+  const serverItem = localItem?.serverItem;
+
+  function changeMode(newMode: Mode): void {
+    formatting.deactivateField();
+    setMode(newMode);
+  }
+
+  function handleSaved(): void {
+    playSuccessHaptic();
+    showToast(t(isOnline ? 'sharedItem.editor.saved' : 'sharedItem.editor.savedOffline'));
+    closeEditor();
+  }
+
+  function saveValues(values: ItemForm): void {
+    // Saving without a change would flag the item as updated for the whole team.
+    if (!isDirty && serverItem && !localItem.edit) closeEditor();
+    else save.mutate({ teamId, itemId, unusedId, form: values }, { onSuccess: handleSaved });
+  }
+
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      isCompact={formatting.activeField !== null}
+      isDisabled={picker.isProcessing}
+      isLoading={save.isPending || save.isSuccess}
+      onPress={form.handleSubmit(saveValues, () => setMode('write'))}
+    />
+  );
+  const footer = formatting.activeField ? (
+    <MarkdownToolbar control={form.control} name={formatting.activeField} formatting={formatting}>
+      {saveButton}
+    </MarkdownToolbar>
+  ) : (
+    saveButton
+  );
+  return (
+    <FormLayout footer={footer}>
+      <SegmentedControl
+        label={t('sharedItem.editor.mode')}
+        options={MODES.map((value) => ({ value, label: t(`sharedItem.editor.${value}`) }))}
+        value={mode}
+        onChange={changeMode}
+      />
+      {serverItem && serverItem.version !== initialItem?.version && (
+        <Banner
+          icon={TriangleAlert}
+          message={t('sharedItem.editor.outdated', {
+            version: serverItem.version,
+            author: formatAuthor(serverItem.updatedByName),
+          })}
+        />
+      )}
+      {mode === 'write' ? (
+        <ItemFields
+          control={form.control}
+          initialValues={initialValues}
+          formatting={formatting}
+          picker={picker}
+        />
+      ) : (
+        <ItemPreview values={form.getValues()} />
+      )}
+    </FormLayout>
+  );
+}
+
+function ItemPreview({ values }: { values: ItemForm }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ItemHeading title={values.title.trim() || t('sharedItem.editor.untitled')} />
+      <ItemContent
+        content={{ kind: values.kind, ...convertFormToContent(values) }}
+        attachment={values.attachment}
+      />
+    </>
+  );
+}
+
+/** Prefers a rejected save to the server's version, because the next save replaces that draft. */
+function selectEditableItem(localItem: LocalItem | null): SharedItem | null {
+  if (localItem?.edit?.isDeletion === false) return localItem.edit.item;
+  return localItem?.item ?? null;
+}
+
+function convertToAttachment({ url, fileName, mimeType, sizeBytes }: ImportedFile): Attachment {
+  return {
+    fileUrl: url,
+    fileName: truncateText(fileName, MAX_ITEM_FILE_NAME_LENGTH),
+    mimeType,
+    sizeBytes,
+    pageCount: null,
+  };
+}

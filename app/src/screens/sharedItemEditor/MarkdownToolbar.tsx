@@ -1,0 +1,105 @@
+import Bold from 'lucide-react-native/icons/bold';
+import Heading from 'lucide-react-native/icons/heading';
+import Italic from 'lucide-react-native/icons/italic';
+import Link from 'lucide-react-native/icons/link';
+import List from 'lucide-react-native/icons/list';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { RADIUS, SPACING } from '../../constants/layout';
+import { createStyles } from '../../constants/theme';
+import { playSelectionHaptic } from '../../services/haptics';
+import { hasInlineFormat, insertLink, toggleInlineFormat } from '../../services/sharedItems/inlineFormats';
+import type { ItemForm } from '../../services/sharedItems/itemForm';
+import { hasLineFormat, toggleLineFormat } from '../../services/sharedItems/lineFormats';
+import { promptText } from '../../store/overlayStore';
+import type { MarkdownFieldName, TextFormatting } from './useTextFormatting';
+
+const INLINE_FORMATS = ['bold', 'italic'] as const;
+const LINE_FORMATS = ['heading', 'bulletList', 'orderedList'] as const;
+const FORMAT_ICONS = {
+  bold: Bold,
+  italic: Italic,
+  heading: Heading,
+  bulletList: List,
+  orderedList: ListOrdered,
+};
+const MAX_ADDRESS_LENGTH = 2000;
+
+interface MarkdownToolbarProps {
+  control: Control<ItemForm>;
+  name: MarkdownFieldName;
+  formatting: TextFormatting;
+  /** The button at the right end. */
+  children: ReactNode;
+}
+
+export function MarkdownToolbar({ control, name, formatting, children }: MarkdownToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const state = { text: useWatch({ control, name }), selection: formatting.selection };
+  const toggles = [
+    ...INLINE_FORMATS.map((format) => ({
+      format,
+      isActive: hasInlineFormat(state, format),
+      getToggledState: () => toggleInlineFormat(state, format),
+    })),
+    ...LINE_FORMATS.map((format) => ({
+      format,
+      isActive: hasLineFormat(state, format),
+      getToggledState: () => toggleLineFormat(state, format),
+    })),
+  ];
+
+  function promptLink(): void {
+    promptText({
+      title: t('notes.link.add'),
+      fieldLabel: t('notes.link.fieldLabel'),
+      placeholder: t('notes.link.placeholder'),
+      confirmLabel: t('sharedItem.editor.add'),
+      maxLength: MAX_ADDRESS_LENGTH,
+      onSubmit: async (address) => formatting.applyEdit(name, insertLink(state, address)),
+    });
+  }
+
+  return (
+    <View role="toolbar" aria-label={t('notes.toolbar.label')} style={styles.toolbar}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
+        {toggles.map(({ format, isActive, getToggledState }) => (
+          <Touchable
+            key={format}
+            role="switch"
+            aria-label={t(`notes.toolbar.${format}`)}
+            aria-checked={isActive}
+            style={[styles.toggle, isActive && styles.activeToggle]}
+            onPress={() => {
+              playSelectionHaptic();
+              formatting.applyEdit(name, getToggledState());
+            }}
+          >
+            <Icon icon={FORMAT_ICONS[format]} color={isActive ? 'accent' : 'textSecondary'} />
+          </Touchable>
+        ))}
+        <IconButton
+          icon={Link}
+          size={20}
+          color="textSecondary"
+          label={t('notes.link.add')}
+          onPress={promptLink}
+        />
+      </ScrollView>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  toolbar: { flexDirection: 'row', alignItems: 'center', margin: -SPACING.sm },
+  toggle: { padding: SPACING.md, borderRadius: RADIUS.input },
+  activeToggle: { backgroundColor: colors.accentContainer },
+}));

@@ -1,0 +1,75 @@
+import { createCaret, getLineRange, replaceRange, type TextState } from './textSelection';
+
+export type LineFormat = 'heading' | 'bulletList' | 'orderedList';
+
+const LINE_FORMATS: Record<LineFormat, { pattern: RegExp; createMarker(position: number): string }> = {
+  heading: { pattern: /^#{1,6} /, createMarker: () => '## ' },
+  bulletList: { pattern: /^ *[-*+] /, createMarker: () => '- ' },
+  orderedList: { pattern: /^ *(\d+)[.)] /, createMarker: (position) => `${position}. ` },
+};
+
+/** Matches the indentation and the heading or list marker of a line, both optional. */
+export const LINE_PREFIX_PATTERN = /^( *)(?:(?:#{1,6}|[-*+]|\d+[.)]) +)?/;
+
+const LIST_ITEM_PATTERN = /^( *)(?:([-*+])|(\d+)([.)])) /;
+
+export function hasLineFormat(state: TextState, format: LineFormat): boolean {
+  const { start, end } = getLineRange(state);
+  return LINE_FORMATS[format].pattern.test(state.text.slice(start, end));
+}
+
+/** Applies `format` to the selected lines, or removes it if the first of them has it. */
+export function toggleLineFormat(state: TextState, format: LineFormat): TextState {
+  const range = getLineRange(state);
+  const lines = state.text.slice(range.start, range.end).split('\n');
+  const shouldRemove = hasLineFormat(state, format);
+  const previousLine = state.text.slice(0, range.start).split('\n').at(-2) ?? '';
+  let position = Number(LINE_FORMATS.orderedList.pattern.exec(previousLine)?.[1] ?? 0);
+
+  const replacement = lines
+    .map((line) => {
+      if (lines.length > 1 && line.trim() === '') return line;
+      const marker = shouldRemove ? '' : LINE_FORMATS[format].createMarker(++position);
+      return line.replace(LINE_PREFIX_PATTERN, (_prefix, indentation: string) =>
+        shouldRemove || format === 'heading' ? marker : indentation + marker,
+      );
+    })
+    .join('\n');
+  const end = range.start + replacement.length;
+  return {
+    text: replaceRange(state.text, range, replacement),
+    selection: lines.length > 1 ? { start: range.start, end } : createCaret(end),
+  };
+}
+
+/**
+ * If `text` is the `previous` text with one line break typed in a list item, starts the next item, or ends the
+ * list after an empty one. Returns null for any other edit.
+ */
+export function continueList(previous: TextState, text: string): TextState | null {
+  const offset = findInsertedLineBreak(previous, text);
+  if (offset === undefined) return null;
+  const range = getLineRange({ text: previous.text, selection: createCaret(offset) });
+  const match = LIST_ITEM_PATTERN.exec(previous.text.slice(range.start, offset));
+  if (!match) return null;
+
+  const [prefix, indentation, bullet, position, delimiter] = match;
+  if (range.start + prefix.length === range.end) {
+    // Without the blank line, Markdown would append the next paragraph to the last item.
+    return { text: replaceRange(previous.text, range, '\n'), selection: createCaret(range.start + 1) };
+  }
+  const marker = bullet ?? `${Number(position) + 1}${delimiter}`;
+  const insertion = `\n${indentation}${marker} `;
+  return {
+    text: replaceRange(previous.text, createCaret(offset), insertion),
+    selection: createCaret(offset + insertion.length),
+  };
+}
+
+/** The selection event precedes the text event on some platforms, so the caret can be on either side of the break. */
+function findInsertedLineBreak(previous: TextState, text: string): number | undefined {
+  const { start } = previous.selection;
+  return [start, start - 1].find(
+    (offset) => text[offset] === '\n' && replaceRange(previous.text, createCaret(offset), '\n') === text,
+  );
+}

@@ -1,0 +1,38 @@
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat';
+
+dayjs.extend(customParseFormat);
+
+const ISO_FORMAT = 'YYYY-MM-DD';
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+const WRITTEN_DATE_PATTERN = /^(?:([A-Z][a-z]{2})[a-z]*,? )?([A-Z][a-z]+) (\d\d?)(?:,? (\d{4}))?$/;
+
+/** Formats the local `date` as the text of a schedule cell: "Fri, Jan 8, 2027". */
+export function formatScheduleDate(date: string): string {
+  return dayjs(date).format('ddd, MMM D, YYYY');
+}
+
+/**
+ * Returns the `YYYY-MM-DD` date that `cell` names, or null if it is not exactly one date.
+ * A cell without a year gets the year nearest to `today` that agrees with its weekday.
+ */
+export function parseScheduleDate(cell: string, today: string): string | null {
+  if (ISO_DATE_PATTERN.test(cell)) return dayjs(cell, ISO_FORMAT, true).isValid() ? cell : null;
+  const match = WRITTEN_DATE_PATTERN.exec(cell);
+  if (!match) return null;
+
+  const [, weekday, month, day, writtenYear] = match;
+  const currentYear = dayjs(today).year();
+  const years = writtenYear ? [writtenYear] : [currentYear - 1, currentYear, currentYear + 1];
+  const [nearestDate] = years
+    .map((year) => dayjs(`${month} ${day} ${year}`, ['MMM D YYYY', 'MMMM D YYYY'], true))
+    .filter((date) => date.isValid() && (!weekday || date.format('ddd') === weekday))
+    .sort((first, second) => Math.abs(first.diff(today)) - Math.abs(second.diff(today)));
+  return nearestDate?.format(ISO_FORMAT) ?? null;
+}
+
+/** Returns the day after the date in `previousCell`, or `today` if that cell has no date. */
+export function getNextScheduleDate(previousCell: string, today: string): string {
+  const previousDate = parseScheduleDate(previousCell, today);
+  return previousDate ? dayjs(previousDate).add(1, 'day').format(ISO_FORMAT) : today;
+}
