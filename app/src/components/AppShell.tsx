@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DARK_THEME, LIGHT_THEME } from '../constants/theme';
+import { useDevice } from '../device/DeviceContext';
 import { useAppearanceStore } from '../store/appearanceStore';
 import { FailureScreen } from './FailureScreen';
 import { ToastHost } from './ToastHost';
@@ -16,6 +17,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const { appearance } = useAppearanceStore();
   const systemScheme = useColorScheme();
   const theme = (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const { setColorScheme } = useDevice();
+  useEffect(
+    () => setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance, setColorScheme],
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>

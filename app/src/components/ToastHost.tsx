@@ -24,7 +24,7 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <Toast config={TOAST_VIEWS} swipeable={false} topOffset={insets.top + SPACING.sm} />
+      <Toast config={TOAST_VIEWS} swipeable={false} topOffset={insets.top + SPACING.xs} />
     </View>
   );
 }
@@ -53,6 +53,7 @@ function ToastView({
 const useStyles = createStyles((colors) => ({
   host: { pointerEvents: 'none' },
   toast: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -1,5 +1,5 @@
 import type { ProfileUpdate, User } from '@primed/domain';
-import type { Reader, Transaction } from './localDatabase';
+import { countRows, type Reader, type Transaction } from './localDatabase';
 
 interface StoredProfile {
   serverUser: User;
@@ -19,6 +19,10 @@ export async function getStoredProfile(reader: Reader): Promise<StoredProfile> {
 export async function getProfile(reader: Reader): Promise<User> {
   const { serverUser, pendingUpdate } = await getStoredProfile(reader);
   return { ...serverUser, ...pendingUpdate };
+}
+
+export function countPendingProfileUpdates(reader: Reader): Promise<number> {
+  return countRows(reader, 'profile WHERE pending_update IS NOT NULL');
 }
 
 export async function initializeProfile(transaction: Transaction, user: User): Promise<void> {

@@ -41,5 +41,7 @@ export interface DeviceAdapters extends PdfViewAdapter, PrintAdapter, RichTextAd
   sharing: Sharing;
   signInBrowser: SignInBrowser;
   openSettings(): Promise<void>;
+  /** Themes the system's own views, such as pickers and the share sheet. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   DatePicker: ComponentType<DatePickerProps>;
 }

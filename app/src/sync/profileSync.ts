@@ -1,10 +1,10 @@
 import { userSchema } from '@primed/domain';
-import { getStoredProfile, saveServerUser } from '../database/profile';
+import { countPendingProfileUpdates, getStoredProfile, saveServerUser } from '../database/profile';
 import type { SyncTask } from './syncTask';
 
 export const profileSync: SyncTask = {
   queueTables: ['profile'],
-  countPendingChanges: async (reader) => ((await getStoredProfile(reader)).pendingUpdate ? 1 : 0),
+  countPendingChanges: countPendingProfileUpdates,
 
   async run({ database, api }) {
     const { pendingUpdate } = await getStoredProfile(database);

@@ -49,6 +49,7 @@ export function createTestAdapters(overrides = {}) {
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     signInBrowser: { redirectUri: 'primed://auth', openPage: jest.fn(async () => null) },
     openSettings: jest.fn(async () => {}),
+    setColorScheme: jest.fn(),
     DatePicker: jest.fn(() => null),
     ...overrides,
   };

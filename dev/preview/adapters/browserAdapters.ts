@@ -41,5 +41,9 @@ export const browserAdapters: DeviceAdapters = {
     },
   },
 
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+  },
+
   openSettings: async () => alert('A phone opens its settings for Primed.'),
 };

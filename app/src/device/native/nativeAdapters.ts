@@ -1,4 +1,5 @@
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 import type { DeviceAdapters } from '../deviceAdapters';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFileSystem } from './nativeFileSystem';
@@ -18,6 +19,7 @@ export const nativeAdapters: DeviceAdapters = {
   sharing: nativeSharing,
   signInBrowser: nativeSignInBrowser,
   openSettings,
+  setColorScheme: Appearance.setColorScheme,
   DatePicker: NativeDatePicker,
   ...nativePdfView,
   ...nativePrint,
