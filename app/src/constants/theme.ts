@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme as usePaperTheme } from 'react-native-paper';
+import { DefaultTheme, useTheme as usePaperTheme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 export interface Theme {
@@ -7,8 +7,9 @@ export interface Theme {
   colors: Colors;
 }
 
-export const LIGHT_THEME = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, ...LIGHT_COLORS } };
-export const DARK_THEME = { ...MD3DarkTheme, colors: { ...MD3DarkTheme.colors, ...DARK_COLORS } };
+// Both extend DefaultTheme: Paper's Babel plugin has no mapping for MD3DarkTheme, and would bundle every component.
+export const LIGHT_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...LIGHT_COLORS } };
+export const DARK_THEME = { ...DefaultTheme, dark: true, colors: { ...DefaultTheme.colors, ...DARK_COLORS } };
 
 export function useTheme(): Theme {
   return usePaperTheme<Theme>();
