@@ -1,4 +1,4 @@
-import { FOOTER, sendQuestion } from '../support/askSteps';
+import { FOOTER, openChatFromHistory, sendQuestion } from '../support/askSteps';
 import { captureScreen } from '../support/captureScreen';
 import {
   attachLibraryFiles,
@@ -11,6 +11,7 @@ import { test } from '../support/fixtures';
 import { openTab, setAirplaneMode, tapButton } from '../support/gestures';
 import { createCameraPhoto } from '../support/samplePhotos';
 
+const QUESTION = 'What should I check on this oxygenator?';
 const CORRUPT_PDF = Buffer.from('%PDF-1.7\ntruncated');
 
 // The password hashes are arbitrary, so no password opens it.
@@ -21,7 +22,7 @@ trailer <</Root 1 0 R /ID [<01> <01>]
 /Encrypt <</Filter /Standard /V 1 /R 2 /P -4 /O <${'ab'.repeat(32)}> /U <${'cd'.repeat(32)}> >> >>
 %%EOF`);
 
-test('photos in a question', async ({ page, backend, launchApp }) => {
+test('attaching photos', async ({ page, backend, launchApp }) => {
   await launchApp(await backend.createAccount());
   const photo = await createCameraPhoto(page);
   await tapButton(page, 'Attach photos');
@@ -35,7 +36,14 @@ test('photos in a question', async ({ page, backend, launchApp }) => {
   await attachLibraryFiles(page, [photo, photo, photo, photo]);
   await page.getByText('You can attach up to 3 photos.').waitFor();
   await captureScreen(page, 'photos-limit');
+});
 
+test('photos in a question', async ({ page, secondPhone, backend, launchApp }) => {
+  const account = await backend.createAccount();
+  await launchApp(account);
+  const photo = await createCameraPhoto(page);
+  await attachLibraryFiles(page, [photo, photo]);
+  await page.getByRole('button', { name: 'Open photo' }).first().waitFor();
   const session = await page.context().newCDPSession(page);
   const setUploadThroughput = (uploadThroughput) =>
     session.send('Network.emulateNetworkConditions', {
@@ -46,7 +54,7 @@ test('photos in a question', async ({ page, backend, launchApp }) => {
     });
   await session.send('Network.enable');
   await setUploadThroughput(6000);
-  await sendQuestion(page, 'What should I check on this oxygenator?');
+  await sendQuestion(page, QUESTION);
   await page.getByRole('progressbar', { name: 'Uploading' }).first().waitFor();
   await captureScreen(page, 'photos-uploading');
   await setUploadThroughput(-1);
@@ -55,6 +63,12 @@ test('photos in a question', async ({ page, backend, launchApp }) => {
   await captureScreen(page, 'photos-sent');
   await page.getByRole('button', { name: 'Open photo' }).first().click();
   await captureScreen(page, 'viewer-image');
+
+  await secondPhone.route('**/media/*', (route) => route.abort());
+  await launchApp(account, secondPhone);
+  await openChatFromHistory(secondPhone, QUESTION);
+  await secondPhone.getByRole('button', { name: 'Photo not downloaded' }).first().scrollIntoViewIfNeeded();
+  await captureScreen(secondPhone, 'photos-unavailable');
 });
 
 test('PDF states', async ({ page, backend, launchApp }) => {

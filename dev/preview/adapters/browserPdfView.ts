@@ -12,7 +12,7 @@ import type * as PdfJs from 'unpdf/pdfjs';
 
 // Served from public/, because Metro cannot bundle the module's use of import.meta.
 const MODULE_URL = '/pdfjs/pdfjs.mjs';
-const RENDER_SCALE = 1.5;
+const RENDER_SCALE = 1.25;
 
 async function loadPages(uri: string, password?: string): Promise<PdfJs.PDFPageProxy[]> {
   const { getDocument }: typeof PdfJs = await import(/* @metro-ignore */ MODULE_URL);

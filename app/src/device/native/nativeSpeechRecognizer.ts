@@ -23,6 +23,8 @@ const FAILURES: Partial<Record<ExpoSpeechRecognitionErrorCode, RecognitionFailur
   interrupted: 'interrupted',
 };
 
+let lateStartSubscription: { remove(): void } | undefined;
+
 export const nativeSpeechRecognizer: SpeechRecognizer = {
   getSupport,
   startSession,
@@ -56,12 +58,12 @@ async function getSupport(): Promise<RecognitionSupport> {
 }
 
 function startSession(contextualStrings: string[], listener: RecognitionListener): RecognitionSession {
-  // Events carry no session id, and the `end` of an aborted session can arrive after this one was requested.
-  let isEndExpected = false;
+  let hasStarted = false;
+  lateStartSubscription?.remove();
 
   const subscriptions = [
     ExpoSpeechRecognitionModule.addListener('start', () => {
-      isEndExpected = true;
+      hasStarted = true;
     }),
     ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) =>
       listener.onResult({ text: results[0]?.transcript ?? '', isFinal }),
@@ -76,7 +78,8 @@ function startSession(contextualStrings: string[], listener: RecognitionListener
       listener.onEnd(FAILURES[error] ?? 'failed');
     }),
     ExpoSpeechRecognitionModule.addListener('end', () => {
-      if (!isEndExpected) return;
+      // Events carry no session id, and the `end` of an aborted session can arrive before this one starts.
+      if (!hasStarted) return;
       removeSubscriptions();
       releaseAudioSession();
       listener.onEnd(null);
@@ -93,6 +96,12 @@ function startSession(contextualStrings: string[], listener: RecognitionListener
       endSubscription.remove();
       releaseAudioSession();
     });
+    // iOS starts asynchronously, and an abort that precedes the start leaves the microphone on.
+    if (!hasStarted) {
+      lateStartSubscription = ExpoSpeechRecognitionModule.addListener('start', () =>
+        ExpoSpeechRecognitionModule.abort(),
+      );
+    }
     ExpoSpeechRecognitionModule.abort();
   }
 
@@ -111,8 +120,9 @@ function startSession(contextualStrings: string[], listener: RecognitionListener
   return {
     abort: abortSession,
     stop() {
-      isEndExpected = true;
-      ExpoSpeechRecognitionModule.stop();
+      if (hasStarted) return ExpoSpeechRecognitionModule.stop();
+      abortSession();
+      listener.onEnd(null);
     },
   };
 }

@@ -27,9 +27,15 @@ jest.mock('expo-speech-recognition', () => {
 const { speechRecognizer, speechSynthesizer } = nativeVoice;
 const { emitter } = nativeModule;
 
-function startSession() {
+function requestSession() {
   const listener = { onResult: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() };
   return { listener, session: speechRecognizer.startSession(['ECMO'], listener) };
+}
+
+function startSession() {
+  const request = requestSession();
+  emitter.emit('start');
+  return request;
 }
 
 function setPhoneLocale(locale) {
@@ -100,12 +106,30 @@ describe('speechRecognizer', () => {
 
   it('ignores the late events of an aborted session', () => {
     startSession().session.abort();
-    const { listener } = startSession();
+    const { listener } = requestSession();
 
     emitter.emit('error', { error: 'aborted' });
     emitter.emit('end');
 
     expect(listener.onEnd).not.toHaveBeenCalled();
+  });
+
+  it.each(['stop', 'abort'])('aborts a recording that starts after %s', (method) => {
+    requestSession().session[method]();
+    nativeModule.abort.mockClear();
+
+    emitter.emit('start');
+
+    expect(nativeModule.abort).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not abort the session that follows one that never started', () => {
+    requestSession().session.abort();
+    nativeModule.abort.mockClear();
+
+    startSession();
+
+    expect(nativeModule.abort).not.toHaveBeenCalled();
   });
 
   it.each(['stop', 'abort'])('leaves no subscription after %s', (method) => {

@@ -10,7 +10,7 @@ export const files = {
   libraryHint: 'A photo or a screenshot',
   fileHint: 'PDF or image, up to 20 MB',
   photoLimit: 'You can attach up to {{count}} photos.',
-  unsupportedPhoto: 'Only JPEG and HEIC photos can be attached, not PNG screenshots or other files.',
+  unsupportedPhoto: 'Only JPEG and HEIC photos can be attached, not PNG screenshots.',
   unreadablePhoto: 'That photo couldn’t be read. Choose another one.',
   cameraDenied: 'Primed isn’t allowed to use the camera.',
   untitledPhoto: 'Photo {{date}}',
@@ -36,7 +36,7 @@ export const files = {
     },
     locked: {
       title: 'Password protected',
-      hint: 'Enter this PDF’s password. Primed doesn’t save it.',
+      hint: 'Enter the password to open this PDF. Primed doesn’t save it.',
       password: 'Password',
       unlock: 'Unlock',
       wrongPassword: 'That password isn’t right.',

@@ -8,7 +8,7 @@ export const voice = {
   readingFailed: 'Couldn’t read this aloud. Check your phone’s text-to-speech settings.',
   notices: {
     permission_denied: 'To dictate, allow Primed to use the microphone and speech recognition.',
-    unavailable: 'Dictation is off: this phone can’t transcribe without sending your voice away.',
+    unavailable: 'Dictation needs on-device speech recognition, which isn’t available on this phone.',
     service_disabled: 'Turn on dictation in your phone’s keyboard settings, then try again.',
     language_missing: 'To keep your voice on this phone, dictation needs its English language pack.',
     download_pending: 'Tap the microphone again once the language pack has downloaded.',

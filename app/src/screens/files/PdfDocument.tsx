@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBottomInset } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { DARK_COLORS } from '../../constants/colors';
 import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
 import { createStyles, useTheme } from '../../constants/theme';
 import { useDevice } from '../../device/DeviceContext';
@@ -44,7 +45,7 @@ export function PdfDocument({ uri, initialPageNumber = 1, onCorrupt }: PdfDocume
       />
       {position && (
         <View style={[styles.pageIndicator, { bottom: bottomInset + SPACING.lg }]}>
-          <Text variant="captionStrong" isTabular>
+          <Text variant="captionStrong" isTabular style={styles.pageLabel}>
             {t('files.viewer.pagePosition', { ...position })}
           </Text>
         </View>
@@ -55,16 +56,16 @@ export function PdfDocument({ uri, initialPageNumber = 1, onCorrupt }: PdfDocume
 
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, borderTopWidth: 1, borderColor: colors.outline },
+  // Dark in both themes, because the pages behind it are white in both.
   pageIndicator: {
     position: 'absolute',
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
+    backgroundColor: DARK_COLORS.surface,
     boxShadow: SHADOW.raised,
     pointerEvents: 'none',
   },
+  pageLabel: { color: DARK_COLORS.text },
 }));

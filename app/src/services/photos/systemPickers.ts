@@ -58,5 +58,6 @@ async function runImagePicker(
   launchPicker: () => Promise<ImagePickerResult>,
 ): Promise<ImagePickerAsset[]> {
   await AsyncStorage.setItem(REQUESTER_STORAGE_KEY, requester);
-  return (await launchPicker()).assets ?? [];
+  const { assets } = await launchPicker().finally(() => AsyncStorage.removeItem(REQUESTER_STORAGE_KEY));
+  return assets ?? [];
 }

@@ -28,6 +28,8 @@ describe('toSpokenText', () => {
     ['4:1 blood', '4 to 1 blood.'],
     ['a 1:10 dilution', 'a 1 to 10 dilution.'],
     ['100 × 10⁹/L', '100 times 10 to the power of 9 per liter.'],
+    ['2**3', '2 to the power of 3.'],
+    ['height^0.725', 'height to the power of 0.725.'],
     ['10^9', '10 to the power of 9.'],
   ])('reads the operators in %j', (text, expected) => {
     expect(toSpokenText(text)).toBe(expected);
@@ -35,6 +37,7 @@ describe('toSpokenText', () => {
 
   it.each([
     ['2.4 L/min/m²', '2.4 liters per minute per square meter.'],
+    ['2.4 L·min⁻¹·m⁻²', '2.4 liters per minute per square meter.'],
     ['300 U/kg', '300 units per kilogram.'],
     ['1 mg/100 U', '1 milligram per 100 units.'],
     ['0.1 µg/kg/min', '0.1 micrograms per kilogram per minute.'],

@@ -17,10 +17,11 @@ const PER_QUANTITY_PATTERN = new RegExp(`([A-Za-z])/(?=${NUMBER} ?${UNIT})`, 'g'
 const RANGE_PATTERN = new RegExp(`(\\d(?: ?(?:%|${UNIT}))?)(?:[-–~]| [-–~] )(?=[-−]?\\.?\\d)`, 'g');
 // In a formula, a spaced dash before "=" or before a name is a subtraction. Elsewhere it is a range or a pause.
 const SUBTRACTION_PATTERN = / [-–] (?=[\d. ]*=|[A-Za-z(])/g;
-const NEGATIVE_SIGN_PATTERN = /(^|[ (])[-–](?=\.?\d)/g;
+const NEGATIVE_SIGN_PATTERN = /(^|[ (:,/[])[-–](?=\.?\d)/g;
 const MULTIPLICATION_PATTERN = /([\w)]) ?\* ?(?=[\w(])|(\d) ?x ?(?=\d)/g;
 const RATIO_PATTERN = /(\d):(?=\d)/g;
-const EXPONENT_PATTERN = /(\d)(?:\^(-?\d+)|(⁻?[⁰¹²³⁴-⁹]+))/g;
+const EXPONENT_PATTERN = /(\d)(?:(?:\^|\*\*)(-?\d+)|(⁻?[⁰¹²³⁴-⁹]+))/g;
+const INVERSE_UNIT_PATTERN = /(?: ?[·⋅] ?| )([A-Za-z]+)⁻(?:¹|(²))/g;
 
 // ISO dates, times of day, decades and fractions resemble ranges, ratios and units, but need no rewriting.
 const VERBATIM_PATTERN =
@@ -50,8 +51,10 @@ function expandNotation(line: string): string {
   // NFKC turns superscripts and subscripts into plain digits, so exponents are expanded before it.
   const normalizedLine = line
     .replace(EXPONENT_PATTERN, `$1 ${WORDS.power} $2$3`)
+    .replace(INVERSE_UNIT_PATTERN, '/$1$2')
     .normalize('NFKC')
     .replace(/m\^(?=[23])/g, 'm')
+    .replaceAll('^', ` ${WORDS.power} `)
     .replace(/[‐‒]/g, '-');
   return expandUnits(expandOperators(normalizedLine))
     .replace(INITIALISM_PATTERN, (initialism) => [...initialism.toUpperCase()].join(' '))
