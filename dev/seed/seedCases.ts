@@ -34,8 +34,14 @@ function rescaleDates(cases: CaseData[], firstDay: Dayjs, lastDay: Dayjs): CaseD
   const oldestDate = cases.at(-1)?.date;
   const scale = lastDay.diff(firstDay, 'day') / dayjs(cases[0]?.date).diff(oldestDate, 'day');
   return cases.map((data, index) => {
-    const day = firstDay.add(Math.round(dayjs(data.date).diff(oldestDate, 'day') * scale), 'day');
+    const scaledDay = firstDay.add(Math.round(dayjs(data.date).diff(oldestDate, 'day') * scale), 'day');
+    const weekday = moveWeekendToFriday(scaledDay);
+    const day = weekday.isBefore(firstDay) ? scaledDay : weekday;
     const createdAt = day.add(cases.length - index, 'millisecond').toISOString();
     return { ...data, date: day.format('YYYY-MM-DD'), createdAt };
   });
+}
+
+function moveWeekendToFriday(day: Dayjs): Dayjs {
+  return ['Sat', 'Sun'].includes(day.format('ddd')) ? moveWeekendToFriday(day.subtract(1, 'day')) : day;
 }

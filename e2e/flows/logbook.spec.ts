@@ -34,33 +34,26 @@ test('acceptance 3: a case saved in airplane mode reaches a second phone after r
   await expect(secondPhone.getByRole('button', { name: 'CPB · CABG x3' })).toBeVisible();
 });
 
-test('acceptance 4: a cross-clamp time above the CPB time blocks Save with an error', async ({
-  page,
-  backend,
-  launchApp,
-}) => {
-  await launchApp(await backend.createAccount());
-  await openNewCase(page);
+test.describe('in a new case', () => {
+  test.beforeEach(async ({ page, backend, launchApp }) => {
+    await launchApp(await backend.createAccount());
+    await openNewCase(page);
+  });
 
-  await fillField(page, 'CPB time', '90');
-  await fillField(page, 'Cross-clamp', '120');
+  test('acceptance 4: a cross-clamp time above the CPB time blocks Save with an error', async ({ page }) => {
+    await fillField(page, 'CPB time', '90');
+    await fillField(page, 'Cross-clamp', '120');
 
-  await expect(page.getByRole('alert')).toHaveText('Cross-clamp can’t be longer than CPB (90 min).');
-  await expect(page.getByRole('button', { name: 'Save case' })).toBeDisabled();
-});
+    await expect(page.getByRole('alert')).toHaveText('Cross-clamp can’t be longer than CPB (90 min).');
+    await expect(page.getByRole('button', { name: 'Save case' })).toBeDisabled();
+  });
 
-test('acceptance 5: a case reference like a record number warns and blocks Save', async ({
-  page,
-  backend,
-  launchApp,
-}) => {
-  await launchApp(await backend.createAccount());
-  await openNewCase(page);
+  test('acceptance 5: a case reference like a record number warns and blocks Save', async ({ page }) => {
+    await fillField(page, 'Case reference', 'MRN1234567');
 
-  await fillField(page, 'Case reference', 'MRN1234567');
-
-  await expect(page.getByRole('alert')).toContainText('looks like a medical record number');
-  await expect(page.getByRole('button', { name: 'Save case' })).toBeDisabled();
+    await expect(page.getByRole('alert')).toContainText('looks like a medical record number');
+    await expect(page.getByRole('button', { name: 'Save case' })).toBeDisabled();
+  });
 });
 
 test('a case saved from a filtered and scrolled list comes into view', async ({

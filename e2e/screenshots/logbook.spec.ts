@@ -1,7 +1,8 @@
 import { generateCases } from '@primed/dev/seed/generateCases';
+import { createSampleCases } from '@primed/dev/seed/seedCases';
 import { TEST_LOGINS } from '@primed/dev/testLogins';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   answerDialog,
   chooseFromSheet,
@@ -40,6 +41,20 @@ test.describe('with sample cases', () => {
     await captureScreen(page, 'logbook-menu');
   });
 
+  test('end of the logbook', async ({ page }) => {
+    const oldestDate = new Date(createSampleCases().at(-1).date).toLocaleDateString('en-US', {
+      dateStyle: 'medium',
+      timeZone: 'UTC',
+    });
+    await getCpbRow(page).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      await expect(page.getByRole('button', { name: oldestDate }).first()).toBeInViewport({ timeout: 500 });
+    }).toPass({ timeout: 30_000 });
+    await page.mouse.wheel(0, 20_000);
+    await captureScreen(page, 'logbook-list-end');
+  });
+
   test('logbook filters', async ({ page }) => {
     await tapButton(page, /^Period/);
     await captureScreen(page, 'logbook-periods');
@@ -66,7 +81,8 @@ test.describe('with sample cases', () => {
     await scrollToTop(page.getByRole('heading', { name: 'Details' }));
     await captureScreen(page, 'logbook-form-suggestions');
     await getField(page, 'Case reference').fill('MRN1234567');
-    await scrollToTop(page.getByRole('alert'));
+    await page.getByRole('alert').waitFor();
+    await scrollToTop(page.getByText('Case reference', { exact: true }));
     await captureScreen(page, 'logbook-form-record-number');
     await tapButton(page, /^More details/);
     await page.getByRole('checkbox', { name: 'Pediatric' }).click();
@@ -130,4 +146,18 @@ test('first case offline', async ({ page, backend, launchApp }) => {
   await tapButton(page, 'Save case');
   await getCpbRow(page).waitFor();
   await captureScreen(page, 'logbook-pending-long-text');
+});
+
+test('case that the server rejects', async ({ page, backend, launchApp }) => {
+  await page.clock.setSystemTime(new Date(new Date().getFullYear() + 2, 0, 15));
+  await launchApp(await backend.createAccount());
+  await openTab(page, 'Logbook');
+  await tapButton(page, 'Log a case');
+  await tapButton(page, 'Save case');
+  const row = page.getByRole('button', { name: 'Not synced' });
+  await row.waitFor();
+  await captureScreen(page, 'logbook-rejected');
+  await row.click();
+  await page.getByText('This case hasn’t synced').waitFor();
+  await captureScreen(page, 'logbook-form-rejected');
 });

@@ -39,8 +39,7 @@ export const logbook = {
     minutes_invalid: '{{field}} must be whole minutes from 0 to {{maxMinutes, number}}.',
     cross_clamp_exceeds_cpb: 'Cross-clamp can’t be longer than CPB ({{cpbMinutes}} min).',
     temperature_invalid: 'Lowest temperature must be from {{minTemperature}} to {{maxTemperature}} °C.',
-    record_number:
-      'This looks like a medical record number (7 or more digits in a row). Leave out patient identifiers.',
+    record_number: 'This looks like a medical record number (7+ digits). Leave out patient identifiers.',
     text_too_long: 'Shorten this to {{maxLength, number}} characters or fewer.',
     text_unstorable: 'This contains a character that can’t be saved. Type it again.',
   } as const satisfies Record<CaseIssueCode, string>,
@@ -49,9 +48,10 @@ export const logbook = {
   caseUnit_one: 'case',
   caseUnit_other: 'cases',
   row: {
-    cpbMinutes: 'Bypass {{minutes}} min',
-    crossClampMinutes: 'Clamp {{minutes}} min',
-    circArrestMinutes: 'Arrest {{minutes}} min',
+    // No-break spaces keep each time on one line when a row wraps.
+    cpbMinutes: 'Bypass\u00A0{{minutes}}\u00A0min',
+    crossClampMinutes: 'Clamp\u00A0{{minutes}}\u00A0min',
+    circArrestMinutes: 'Arrest\u00A0{{minutes}}\u00A0min',
     observed: 'Observed',
   },
   list: {
@@ -66,7 +66,7 @@ export const logbook = {
     reportDescription: 'A PDF to print and sign',
     allTypes: 'All',
     empty: { title: 'No cases yet', hint: 'Log your first case in a few taps.' },
-    noResults: { title: 'No matching cases', hint: 'Your other cases are hidden by the search or filters.' },
+    noResults: { title: 'No matching cases', hint: 'Try another search, type or period.' },
     showAll: 'Show all cases',
   },
   periods: {

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@primed/domain';
 import { describe, expect, it } from 'vitest';
 import { formatCaseSubtitle, formatCaseTitle } from './caseText';
 import { buildCase } from './testing/caseDatabase';
@@ -19,7 +20,7 @@ describe('formatCaseSubtitle', () => {
     [{ notes: 'First line\nsecond line' }, 'First line second line'],
     [{}, ''],
   ])('formats %o as "%s"', (fields, expectedSubtitle) => {
-    expect(formatCaseSubtitle(buildCase(fields))).toBe(expectedSubtitle);
+    expect(collapseWhitespace(formatCaseSubtitle(buildCase(fields)))).toBe(expectedSubtitle);
   });
 
   it('shows the detail that matches the search instead of the times', () => {

@@ -3,7 +3,7 @@ import type { CaseFields } from '@primed/domain';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
@@ -20,7 +20,7 @@ import { showActionSheet } from '../../../store/overlayStore';
 import { formatCaseTitle } from '../caseText';
 import { useCaseActions } from '../useCaseActions';
 import type { CaseFormSource } from './caseFormSource';
-import { caseFormSchema, type CaseFormValues } from './caseFormValues';
+import { createCaseFormSchema, type CaseFormValues } from './caseFormValues';
 import { CertificationFields } from './CertificationFields';
 import { DetailFields } from './DetailFields';
 import { NumberFields } from './NumberFields';
@@ -34,9 +34,11 @@ export function CaseForm({ title, source }: { title: string; source: CaseFormSou
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { initialValues, recentCases, editedCase, duplicatedCase } = source;
+  const isRejected = editedCase?.syncStatus === 'rejected';
+  const [schema] = useState(() => createCaseFormSchema(isRejected ? undefined : editedCase?.data.date));
   const form = useForm<CaseFormValues, unknown, CaseFields>({
     defaultValues: initialValues,
-    resolver: zodResolver(caseFormSchema),
+    resolver: zodResolver(schema),
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
   });
@@ -48,7 +50,6 @@ export function CaseForm({ title, source }: { title: string; source: CaseFormSou
     onDeleted: closeForm,
   });
   const [invalidFieldName] = Object.keys(errors) as (keyof CaseFormValues)[];
-  const isRejected = editedCase?.syncStatus === 'rejected';
   // Writing an unchanged case would overwrite a newer edit from another device.
   const isSaveNeeded = !editedCase || isDirty || isRejected;
 

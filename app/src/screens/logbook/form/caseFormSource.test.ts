@@ -4,9 +4,10 @@ import { formatFullDate } from '../../../localization/formatters';
 import { readCaseStats } from '../stats/caseStats';
 import { openCaseDatabase } from '../testing/caseDatabase';
 import { readCaseFormSource } from './caseFormSource';
-import { caseFormSchema, createFormValues } from './caseFormValues';
+import { createCaseFormSchema, createFormValues } from './caseFormValues';
 
 const TODAY = '2021-05-20';
+const caseFormSchema = createCaseFormSchema();
 
 beforeEach(() => void vi.setSystemTime(`${TODAY}T12:00:00`));
 

@@ -2,7 +2,6 @@ import type { CaseFields } from '@primed/domain';
 import { findLastCreatedCase, listCases } from '../../../database/cases';
 import type { Reader } from '../../../database/localDatabase';
 import { findRecord, type LocalRecord } from '../../../database/records';
-import type { ScreenParams } from '../../../navigation/screenParams';
 import { createFormValues, type CaseFormValues } from './caseFormValues';
 
 const RECENT_CASE_COUNT = 200;
@@ -19,7 +18,7 @@ export interface CaseFormSource {
 /** Returns null if the case `caseId` or `duplicatedCaseId` no longer exists. */
 export async function readCaseFormSource(
   reader: Reader,
-  { caseId, duplicatedCaseId }: ScreenParams['CaseForm'] = {},
+  { caseId, duplicatedCaseId }: { caseId?: string; duplicatedCaseId?: string } = {},
 ): Promise<CaseFormSource | null> {
   const lastCase = await findLastCreatedCase(reader);
   const newestCases = await listCases(reader, {}, { limit: RECENT_CASE_COUNT, offset: 0 });

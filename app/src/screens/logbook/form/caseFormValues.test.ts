@@ -1,12 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { buildCase } from '../testing/caseDatabase';
-import { caseFormSchema, createFormValues, formatFieldError } from './caseFormValues';
+import { createCaseFormSchema, createFormValues, formatFieldError } from './caseFormValues';
+
+const caseFormSchema = createCaseFormSchema();
 
 function buildValues(overrides) {
   return { ...createFormValues(buildCase()), ...overrides };
 }
 
-describe('caseFormSchema', () => {
+describe('createCaseFormSchema', () => {
   it.each([
     ['lowestTempC', '28,5', 28.5],
     ['lowestTempC', '28.5', 28.5],
@@ -16,6 +18,13 @@ describe('caseFormSchema', () => {
     ['surgeon', ' ', null],
   ])('parses %s "%s" as %o', (name, text, expectedValue) => {
     expect(caseFormSchema.parse(buildValues({ [name]: text }))[name]).toBe(expectedValue);
+  });
+
+  it.each([
+    ['2999-01-01', true],
+    ['2999-01-02', false],
+  ])('with a saved date of 2999-01-01, validates the date %s as %s', (date, isExpectedValid) => {
+    expect(createCaseFormSchema('2999-01-01').safeParse(buildValues({ date })).success).toBe(isExpectedValid);
   });
 
   it('returns the fields of a case unchanged when nothing is edited', () => {

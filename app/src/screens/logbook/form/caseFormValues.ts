@@ -43,12 +43,16 @@ const MAX_LENGTHS: Partial<Record<keyof CaseFields, number>> = {
   notes: MAX_CASE_NOTES_LENGTH,
 };
 
-const caseFieldsSchema = createCaseFieldsSchema(toLocalDate);
+/**
+ * Creates a schema that converts the typed text to values, and leaves every rule to the domain's schema.
+ * It accepts `savedDate` even after today, because a time zone further east can have been a day ahead.
+ */
+export function createCaseFormSchema(savedDate = ''): z.ZodType<CaseFields, CaseFormValues> {
+  const getLatestDate = (): string => (savedDate > toLocalDate() ? savedDate : toLocalDate());
+  return z.transform(parseFormValues).pipe(createCaseFieldsSchema(getLatestDate));
+}
 
-/** Converts the typed text to values, and leaves every rule to the domain's schema. */
-export const caseFormSchema = z.transform(parseFormValues).pipe(caseFieldsSchema);
-
-function parseFormValues(values: CaseFormValues): z.input<typeof caseFieldsSchema> {
+function parseFormValues(values: CaseFormValues): z.input<ReturnType<typeof createCaseFieldsSchema>> {
   const parseNumber = (text: string): number | null => (text.trim() ? parseDecimal(text) : null);
   return {
     ...values,

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -23,7 +23,8 @@ import { useCaseActions } from '../useCaseActions';
 import { CaseSummary } from './CaseSummary';
 import type { CaseFilterState } from './useCaseFilter';
 
-type CaseRecord = LocalRecord<'case'>;
+/** A record keeps the search that found it, so its row does not change while the next search loads. */
+type CaseRecord = LocalRecord<'case'> & { searchText?: string };
 
 interface CaseListProps {
   records: CaseRecord[];
@@ -42,6 +43,7 @@ export function CaseList({ records, procedureCounts, filterState, onEndReached }
   });
 
   useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [filterState.filter.searchText]);
   useSavedCaseListener(({ isNew }) => {
     if (isNew) listRef.current?.scrollToTop();
   });
@@ -58,9 +60,7 @@ export function CaseList({ records, procedureCounts, filterState, onEndReached }
             actions={listActions(record)}
             onPress={() => navigation.navigate('CaseForm', { caseId: record.id })}
           >
-            {(pressProps) => (
-              <CaseRow record={record} searchText={filterState.filter.searchText} {...pressProps} />
-            )}
+            {(pressProps) => <CaseRow record={record} searchText={record.searchText} {...pressProps} />}
           </SwipeableRow>
         </CardSegment>
       </View>

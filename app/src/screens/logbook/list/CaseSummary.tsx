@@ -1,17 +1,17 @@
-import { PROCEDURE_TYPES } from '@primed/domain';
+import { PROCEDURE_TYPES, type ProcedureType } from '@primed/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { Text } from '../../../components/Text';
 import { PROCEDURE_COLORS } from '../../../constants/colors';
-import { RADIUS, SPACING } from '../../../constants/layout';
-import { createStyles } from '../../../constants/theme';
+import { SPACING } from '../../../constants/layout';
 import type { ProcedureCount } from '../../../database/cases';
 import { formatCount } from '../../../localization/formatters';
 import { sumCaseCounts } from '../caseCounts';
 import { PeriodChip } from '../PeriodChip';
+import { ProcedureBar } from './ProcedureBar';
 import type { CaseFilterState } from './useCaseFilter';
 
 interface CaseSummaryProps {
@@ -20,50 +20,42 @@ interface CaseSummaryProps {
   filterState: CaseFilterState;
 }
 
-/** The top of the list: the number of cases, the period, and a filter chip for each procedure type. */
+/** The counts and filters above the list. During a search they shrink to one row, so results clear the keyboard. */
 export function CaseSummary({ procedureCounts, filterState }: CaseSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { selection, period, updateSelection } = filterState;
   const selectedType = selection.procedureType;
+  const isSearching = selection.searchText !== null;
+  const countCases = (type: ProcedureType | null): number =>
+    sumCaseCounts(procedureCounts.filter(({ procedureType }) => type === null || type === procedureType));
+  const listedCaseCount = countCases(selectedType);
   const chipCounts = PROCEDURE_TYPES.map((procedureType) => ({
     procedureType,
-    caseCount: sumCaseCounts(procedureCounts.filter((count) => count.procedureType === procedureType)),
-    isListed: selectedType === null || selectedType === procedureType,
+    caseCount: countCases(procedureType),
   })).filter(({ procedureType, caseCount }) => caseCount > 0 || procedureType === selectedType);
-  const listedCaseCount = sumCaseCounts(chipCounts.filter(({ isListed }) => isListed));
+  const periodChip = <PeriodChip period={period} onSelect={(value) => updateSelection({ period: value })} />;
 
   return (
     <View style={styles.summary}>
-      <Card style={styles.card}>
-        <View style={styles.heading}>
-          <Text variant="screenTitle" isTabular>
-            {formatCount(listedCaseCount)}
-            <Text
-              color="textSecondary"
-              style={styles.unit}
-            >{` ${t('logbook.caseUnit', { count: listedCaseCount })}`}</Text>
-          </Text>
-          <PeriodChip period={period} onSelect={(selected) => updateSelection({ period: selected })} />
-        </View>
-        <View aria-hidden style={[styles.bar, procedureCounts.length === 0 && styles.emptyBar]}>
-          {chipCounts
-            .filter(({ caseCount }) => caseCount > 0)
-            .map(({ procedureType, caseCount, isListed }) => (
-              <View
-                key={procedureType}
-                style={[
-                  styles.segment,
-                  { flexGrow: caseCount, backgroundColor: PROCEDURE_COLORS[procedureType] },
-                  !isListed && styles.dimmed,
-                ]}
-              />
-            ))}
-        </View>
-      </Card>
+      {!isSearching && (
+        <Card style={styles.card}>
+          <View style={styles.heading}>
+            <Text variant="screenTitle" isTabular>
+              {formatCount(listedCaseCount)}
+              <Text color="textSecondary" style={styles.unit}>
+                {` ${t('logbook.caseUnit', { count: listedCaseCount })}`}
+              </Text>
+            </Text>
+            {periodChip}
+          </View>
+          <ProcedureBar counts={chipCounts} selectedType={selectedType} />
+        </Card>
+      )}
       <ChipRow>
+        {isSearching && periodChip}
         <Chip
           label={t('logbook.list.allTypes')}
+          count={isSearching ? countCases(null) : undefined}
           isSelected={selectedType === null}
           onPress={() => updateSelection({ procedureType: null })}
         />
@@ -84,7 +76,7 @@ export function CaseSummary({ procedureCounts, filterState }: CaseSummaryProps):
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   card: { gap: SPACING.sm, paddingTop: SPACING.md },
   heading: {
@@ -95,8 +87,4 @@ const useStyles = createStyles((colors) => ({
     columnGap: SPACING.sm,
   },
   unit: { letterSpacing: 0 },
-  bar: { flexDirection: 'row', gap: 3, height: 8, borderRadius: RADIUS.pill },
-  emptyBar: { backgroundColor: colors.surfaceVariant },
-  segment: { minWidth: 8, borderRadius: RADIUS.pill },
-  dimmed: { opacity: 0.25 },
-}));
+});

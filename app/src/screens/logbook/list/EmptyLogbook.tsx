@@ -24,6 +24,7 @@ export function EmptyLogbook(): ReactNode {
           onPress={() => navigation.navigate('CaseForm')}
         />
         <Button
+          isCompact
           variant="text"
           label={t('logbook.list.import')}
           onPress={() => navigation.navigate('CaseImport')}

@@ -24,7 +24,8 @@ export function LogbookScreen(): ReactNode {
   const { query: casesQuery, loadNextPage } = usePagedLocalQuery({
     key: ['logbook', 'cases', filter],
     tables: ['cases', 'sync_states'],
-    readPage: (reader, page) => listCases(reader, filter, page),
+    readPage: async (reader, page) =>
+      (await listCases(reader, filter, page)).map((record) => ({ ...record, searchText: filter.searchText })),
   });
   const countFilter = { ...filter, procedureType: null };
   const summaryQuery = useLocalQuery({

@@ -65,7 +65,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
               <View style={styles.periodRow}>
                 <PeriodChip period={period} label={formatDateRange(period.range)} onSelect={setSelection} />
               </View>
-              <KeyFigures stats={stats} />
+              {stats.caseCount > 0 && <KeyFigures stats={stats} />}
             </Card>
             <StatsCharts stats={stats} />
           </ScreenScrollView>
@@ -76,6 +76,6 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm, paddingTop: SPACING.md },
+  summary: { gap: SPACING.sm, paddingVertical: SPACING.md },
   periodRow: { flexDirection: 'row' },
 });

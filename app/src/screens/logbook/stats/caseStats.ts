@@ -58,10 +58,12 @@ function sumByKey<Key extends string>(
   keys: readonly Key[],
   getKey: (group: CaseGroup) => Key,
 ): CaseTotal<Key>[] {
-  return keys.map((key) => ({
-    key,
-    caseCount: sumCaseCounts(groups.filter((group) => getKey(group) === key)),
-  }));
+  const countsByKey = new Map<Key, number>();
+  for (const group of groups) {
+    const key = getKey(group);
+    countsByKey.set(key, (countsByKey.get(key) ?? 0) + group.caseCount);
+  }
+  return keys.map((key) => ({ key, caseCount: countsByKey.get(key) ?? 0 }));
 }
 
 function getYear({ month }: CaseGroup): string {
