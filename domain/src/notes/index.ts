@@ -3,3 +3,4 @@ export * from './htmlText';
 export * from './linkUrl';
 export * from './note';
 export * from './sanitizeNoteHtml';
+export * from './scriptText';

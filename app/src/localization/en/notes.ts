@@ -12,17 +12,16 @@ export const notes = {
   empty: {
     title: 'No notes yet',
     hint: 'Keep setups, study notes and manuals here.',
-    folderTitle: 'This folder is empty',
+    nestedTitle: 'Everything is in a folder',
     folderHint: 'Write a note here, or add a PDF or photo.',
-    besideFolders: 'No notes outside these folders.',
+    action: 'Write a note',
   },
   create: {
     label: 'Add to notes',
     inFolder: 'Add to {{name}}',
     note: 'New note',
     noteHint: 'Text, lists and checklists',
-    document: 'Add a document',
-    documentHint: 'A PDF or photo, up to 20 MB',
+    processing: 'Adding your document…',
   },
   move: {
     label: 'Move',
@@ -56,10 +55,13 @@ export const notes = {
   editor: {
     titleLabel: 'Title',
     bodyLabel: 'Note text',
+    // TenTap puts this text in a script without escaping it, so it must not contain a straight quote.
     placeholder: 'Start writing. Leave out patient details.',
     folderLabel: 'Folder: {{name}}',
     saveStatus: { saving: 'Saving…', saved: 'Saved', failed: 'Not saved' },
-    hideKeyboard: 'Hide keyboard',
+    share: 'Share as text',
+    discardTitle: 'Leave without saving?',
+    discardMessage: 'Your latest changes to this note couldn’t be saved, and will be lost.',
     openDocument: 'Open document',
     loadFailedTitle: 'Couldn’t open the editor',
     loadFailedHint: 'Your note is safe on this phone.',

@@ -1,6 +1,9 @@
 import type { ScreenComponents } from '../../navigation/screenParams';
+import { NoteEditorScreen } from './editor/NoteEditorScreen';
+import { FolderScreen } from './FolderScreen';
+import { NotesScreen } from './NotesScreen';
 
-export type NoteParams = Record<never, never>;
+export type NoteParams = { Folder: { folderId: string } };
 
-export const TAB_SCREENS: ScreenComponents = { Notes: () => null };
-export const FULL_SCREENS: ScreenComponents = {};
+export const TAB_SCREENS: ScreenComponents = { Notes: NotesScreen, Folder: FolderScreen };
+export const FULL_SCREENS: ScreenComponents = { NoteEditor: NoteEditorScreen };

@@ -1,3 +1,0 @@
-import type { RichTextAdapter } from '../richText';
-
-export const nativeRichText: RichTextAdapter = {};

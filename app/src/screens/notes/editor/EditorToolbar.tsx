@@ -1,0 +1,146 @@
+import { useBridgeState, type EditorBridge } from '@10play/tentap-editor';
+import type { LucideIcon } from 'lucide-react-native';
+import Bold from 'lucide-react-native/icons/bold';
+import Heading from 'lucide-react-native/icons/heading';
+import Italic from 'lucide-react-native/icons/italic';
+import Link from 'lucide-react-native/icons/link';
+import List from 'lucide-react-native/icons/list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { useBottomInset } from '../../../components/Screen';
+import { Touchable } from '../../../components/Touchable';
+import { RADIUS, SIZE, SPACING } from '../../../constants/layout';
+import { createStyles } from '../../../constants/theme';
+import { playSelectionHaptic } from '../../../services/haptics';
+import { showLinkActions } from './linkActions';
+
+type HeadingLevel = Parameters<EditorBridge['toggleHeading']>[0];
+
+const DEFAULT_HEADING_LEVEL = 2;
+
+export function EditorToolbar({ editor }: { editor: EditorBridge }): ReactNode {
+  const { t } = useTranslation('translation', { keyPrefix: 'notes.toolbar' });
+  const styles = useStyles();
+  const paddingBottom = useBottomInset() + SPACING.xs;
+  const state = useBridgeState(editor);
+  const headingLevel = state.headingLevel as HeadingLevel | undefined;
+
+  return (
+    <View role="toolbar" aria-label={t('label')} style={[styles.toolbar, { paddingBottom }]}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.formats}
+      >
+        <FormatToggle
+          icon={Bold}
+          label={t('bold')}
+          isActive={state.isBoldActive}
+          onPress={editor.toggleBold}
+        />
+        <FormatToggle
+          icon={Italic}
+          label={t('italic')}
+          isActive={state.isItalicActive}
+          onPress={editor.toggleItalic}
+        />
+        <FormatToggle
+          icon={Heading}
+          label={t('heading')}
+          isActive={headingLevel !== undefined}
+          onPress={() => editor.toggleHeading(headingLevel ?? DEFAULT_HEADING_LEVEL)}
+        />
+        <FormatToggle
+          icon={List}
+          label={t('bulletList')}
+          isActive={state.isBulletListActive}
+          onPress={editor.toggleBulletList}
+        />
+        <FormatToggle
+          icon={ListOrdered}
+          label={t('orderedList')}
+          isActive={state.isOrderedListActive}
+          onPress={editor.toggleOrderedList}
+        />
+        <FormatToggle
+          icon={ListChecks}
+          label={t('taskList')}
+          isActive={state.isTaskListActive}
+          onPress={editor.toggleTaskList}
+        />
+        <FormatToggle
+          icon={Link}
+          label={t('link')}
+          isActive={state.isLinkActive}
+          onPress={() => showLinkActions(editor)}
+        />
+      </ScrollView>
+      {state.canRedo && (
+        <IconButton icon={Redo2} size={20} color="textSecondary" label={t('redo')} onPress={editor.redo} />
+      )}
+      <IconButton
+        icon={Undo2}
+        size={20}
+        color="textSecondary"
+        label={t('undo')}
+        isDisabled={!state.canUndo}
+        onPress={editor.undo}
+      />
+    </View>
+  );
+}
+
+interface FormatToggleProps {
+  icon: LucideIcon;
+  label: string;
+  /** Undefined until the editor reports its first state. */
+  isActive?: boolean;
+  onPress(): void;
+}
+
+function FormatToggle({ icon, label, isActive = false, onPress }: FormatToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isActive}
+      style={[styles.toggle, isActive && styles.activeToggle]}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+    >
+      <Icon icon={icon} color={isActive ? 'accent' : 'textSecondary'} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  formats: { flexGrow: 1, justifyContent: 'space-around' },
+  toggle: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+  },
+  activeToggle: { backgroundColor: colors.accentContainer },
+}));
