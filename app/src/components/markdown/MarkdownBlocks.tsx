@@ -59,7 +59,7 @@ function MarkdownBlock({ block, isFirst }: { block: Block; isFirst: boolean }): 
         </View>
       );
     case 'table':
-      return <MarkdownTable table={block} />;
+      return <MarkdownTable header={block.header} rows={block.rows} />;
     case 'rule':
       return <View style={styles.rule} />;
   }

@@ -4,17 +4,18 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 import { MAX_FONT_SCALE } from '../../constants/typography';
 import type { Table } from '../../services/markdown/syntaxTree';
-import { CELL_PADDING, computeColumnWidths } from './columnWidths';
+import { attachUnits, CELL_PADDING, computeColumnWidths } from './tableLayout';
 import { MarkdownText } from './MarkdownText';
 
 /** The screen margin and a card's padding on both sides, assumed until the table is measured. */
 const ESTIMATED_INSET = 4 * SPACING.lg;
 
 /** Shows a grid if the columns fit, and otherwise each row as a stack of labeled values. */
-export function MarkdownTable({ table }: { table: Table }): ReactNode {
+export function MarkdownTable({ header, rows }: Table): ReactNode {
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [tableWidth, setTableWidth] = useState(windowWidth - ESTIMATED_INSET);
+  const table = attachUnits({ header, rows });
   const columnWidths = computeColumnWidths(table, tableWidth, Math.min(fontScale, MAX_FONT_SCALE));
   return (
     <View style={styles.frame} onLayout={(event) => setTableWidth(event.nativeEvent.layout.width)}>
@@ -88,6 +89,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: 6,
   },
-  label: { minWidth: '36%', maxWidth: '100%' },
-  value: { flexGrow: 1, flexBasis: '55%' },
+  label: { minWidth: '38%', maxWidth: '100%' },
+  value: { flexGrow: 1, flexBasis: '52%' },
 }));

@@ -8,7 +8,7 @@ import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../constants/theme';
 import { MAX_FONT_SCALE } from '../../constants/typography';
 
-const BADGE_SIZE = 19;
+const BADGE_SIZE = 18;
 const BADGE_MARGIN = 4;
 const DIGIT_WIDTH = 5;
 // An inline view stands on the baseline and makes its line taller if it exceeds the font's ascent.
@@ -16,7 +16,7 @@ const DIGIT_WIDTH = 5;
 const HEIGHT_ABOVE_BASELINE = 14;
 
 // Overlapping targets go to the later view, so a target grows mostly to the right and downward.
-const HIT_SLOP = { top: 8, bottom: 22, left: 0, right: 21 };
+const HIT_SLOP = { top: 8, bottom: 22, left: 0, right: 22 };
 
 interface CitationBadgeProps {
   displayNumber: number;

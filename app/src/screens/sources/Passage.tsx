@@ -1,13 +1,13 @@
 import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Markdown } from '../../components/markdown/Markdown';
 import { Text } from '../../components/Text';
-import { RADIUS, SPACING } from '../../constants/layout';
+import { RADIUS, SHORT_SCREEN_HEIGHT, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 import { HighlightedTerms } from './HighlightedTerms';
 
-/** Above this length the action precedes the passage, which would push it off a small screen. */
-const SHORT_PASSAGE_LENGTH = 240;
+/** Above this length the action precedes the passage, which would push it off the screen. */
+const MAX_VISIBLE_LENGTH = { shortScreen: 160, regularScreen: 600 };
 
 // The end of a printed line in the middle of a sentence.
 const LINE_WRAP_PATTERN = /(?<![.:])\n(?=[a-z]{2}|a )/g;
@@ -23,12 +23,13 @@ interface PassageProps {
 /** The text that the assistant was given, with the terms of `question` highlighted. */
 export function Passage({ text, question, isMarkdown, action }: PassageProps): ReactNode {
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const renderText = useCallback(
     (run: string) => <HighlightedTerms text={run} query={question} />,
     [question],
   );
   if (text === '') return action;
-  const isShort = text.length <= SHORT_PASSAGE_LENGTH;
+  const isShort = text.length <= MAX_VISIBLE_LENGTH[isShortScreen ? 'shortScreen' : 'regularScreen'];
   return (
     <>
       {!isShort && action}

@@ -1,4 +1,4 @@
-import { parseCitationMarkers, type AnswerSource, type MessageData } from '@primed/domain';
+import { listCitedSources, parseCitationMarkers, type AnswerSource, type MessageData } from '@primed/domain';
 
 /** A run of text and the markers that follow it. */
 export interface CitedSegment {
@@ -89,6 +89,16 @@ export function renumberMarkers(text: string, citedSources: AnswerSource[]): str
       const { displayNumbers, unmatchedText } = resolveMarkers(segment.markerText, orderedIndexes);
       const markerText = displayNumbers.map((number) => `[${number}]`).join('') + unmatchedText;
       return segment.text + segment.leadingSpace + markerText + segment.punctuation;
+    })
+    .join('');
+}
+
+/** Removes the markers of `text`, except a range that matches none of `citedSources` and so may be a value. */
+export function removeMarkers(text: string, citedSources: AnswerSource[]): string {
+  return splitAtMarkers(text)
+    .map(({ text: leadingText, leadingSpace, markerText, punctuation }) => {
+      const isValue = /[–-]/.test(markerText) && listCitedSources(markerText, citedSources).length === 0;
+      return leadingText + (isValue ? leadingSpace + markerText : '') + punctuation;
     })
     .join('');
 }

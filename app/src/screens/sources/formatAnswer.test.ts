@@ -56,6 +56,7 @@ describe('formatAnswerAsText', () => {
 describe('formatAnswerForSpeech', () => {
   it.each([
     ['- **Keep it** >480 s [2][5]', 'Keep it greater than 480 s.'],
+    ['Flow [6-8] L/min [9].', 'Flow [6 to 8] L per min.'],
     ['<400 or ≥600', 'less than 400 or at least 600.'],
     ['32~34 °C for 20–30 min', '32 to 34 degrees Celsius for 20 to 30 min.'],
     ['~2.4 L/min/m²', 'about 2.4 L per min per m squared.'],

@@ -1,14 +1,8 @@
-import {
-  collapseWhitespace,
-  findGuideline,
-  removeCitationMarkers,
-  type AnswerSource,
-  type MessageData,
-} from '@primed/domain';
+import { collapseWhitespace, findGuideline, type AnswerSource, type MessageData } from '@primed/domain';
 import { t } from '../../localization/i18n';
 import { convertMarkdownToText } from '../../services/markdown/convertMarkdownToText';
 import { closeOpenMarkup } from '../../services/markdown/partialMarkdown';
-import { orderCitedSources, renumberMarkers } from './citationNumbers';
+import { orderCitedSources, removeMarkers, renumberMarkers } from './citationNumbers';
 import { formatEvidenceNotice, formatSourceDetails } from './sourceLabels';
 import { spellOutSymbols } from './spellOutSymbols';
 
@@ -34,7 +28,7 @@ export function formatAnswerAsText(message: MessageData): string {
 
 /** Returns the answer without markup, markers or sources. Every line ends in punctuation, so the voice pauses. */
 export function formatAnswerForSpeech(message: MessageData): string {
-  const text = removeCitationMarkers(convertMarkdownToText(closeOpenMarkup(message.text)))
+  const text = removeMarkers(convertMarkdownToText(closeOpenMarkup(message.text)), message.sources)
     .replace(LIST_SYMBOL_PATTERN, '')
     .replace(LINK_ADDRESS_PATTERN, '');
   return joinParagraphs([

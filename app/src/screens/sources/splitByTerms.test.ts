@@ -12,6 +12,7 @@ describe('splitByTerms', () => {
     ['haemodilution', 'Limit hemodilution.', ['hemodilution']],
     ['SvO2', 'Keep SvO₂ above 70%.', ['SvO₂']],
     ['rewarm to 37', 'Rewarming to 37.7 or 37', ['Rewarming', '37']],
+    ['protam', 'Give protamine.', ['protamine']],
     ['', 'Any text', []],
   ])('for %j in %j matches %j', (query, text, expectedMatches) => {
     const matches = splitByTerms(text, query).filter((segment) => segment.isMatch);

@@ -1,16 +1,18 @@
-import { parseTerms, splitWords } from '@primed/domain';
+import { parseTerms, splitWords, type Term } from '@primed/domain';
 import type { TextSegment } from '../../services/textSearch';
 
 // A number with its separators, or a word with its hyphens, so that neither is highlighted in part.
 const WORD_PATTERN = /\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{N}\p{M}]*(?:-\p{L}[\p{L}\p{N}\p{M}]*)*/gu;
 
+const MIN_PREFIX_LENGTH = 4;
+
 /**
  * Splits `text` into the terms that it shares with `query` and the text between them. Terms match as in
  * retrieval: "ACT" matches "activated clotting time", but not "activity", and stop words match nothing.
+ * The last word of `query` may be incomplete.
  */
 export function splitByTerms(text: string, query: string): TextSegment[] {
-  const queryTerms = parseTerms(splitWords(query)).filter((term) => term.category !== 'generic');
-  const queryNames = new Set(queryTerms.map((term) => term.name));
+  const matchesQuery = createTermMatcher(query);
   const words = [...text.matchAll(WORD_PATTERN)].flatMap(({ 0: match, index }) =>
     splitWords(match).map((word) => ({ word, startIndex: index, endIndex: index + match.length })),
   );
@@ -25,8 +27,7 @@ export function splitByTerms(text: string, query: string): TextSegment[] {
     wordIndex = firstWordIndex + termWords.length;
     const firstWord = words[firstWordIndex];
     const lastWord = words[wordIndex - 1];
-    const names = [term, ...termWords.flatMap((word) => parseTerms([word]))].map(({ name }) => name);
-    if (!firstWord || !lastWord || !names.some((name) => queryNames.has(name))) continue;
+    if (!firstWord || !lastWord || !matchesQuery(term)) continue;
 
     // Two terms can share one hyphenated word.
     const startIndex = Math.max(firstWord.startIndex, textIndex);
@@ -37,6 +38,19 @@ export function splitByTerms(text: string, query: string): TextSegment[] {
     textIndex = lastWord.endIndex;
   }
   return [...segments, { text: text.slice(textIndex), isMatch: false }].filter((segment) => segment.text);
+}
+
+function createTermMatcher(query: string): (term: Term) => boolean {
+  const queryTerms = parseTerms(splitWords(query)).filter((term) => term.category !== 'generic');
+  const queryNames = new Set(queryTerms.map((term) => term.name));
+  const prefix = queryTerms.at(-1)?.text ?? '';
+  return (term) => {
+    const wordTerms = term.text.split(' ').flatMap((word) => parseTerms([word]));
+    return [term, ...wordTerms].some(
+      ({ name, text }) =>
+        queryNames.has(name) || (prefix.length >= MIN_PREFIX_LENGTH && text.startsWith(prefix)),
+    );
+  };
 }
 
 function findSequenceIndex(words: string[], sequence: string[], fromIndex: number): number {

@@ -10,6 +10,7 @@ describe('convertMarkdownToText', () => {
     '2.4*1.9*1000',
     '2.4 * 1.9 * 1000',
     'CI*BSA*10',
+    '2.4 *BSA* 10',
     '(1.34*[Hb]*SaO2)*(10)',
     '2*-3*.5*4',
     '10**9 and 10**6',
@@ -71,6 +72,10 @@ describe('convertMarkdownToText', () => {
     ['keeps a header without rows', '', 'Dose; ACT'],
   ])('%s in a table', (_title, rows, expectedText) => {
     expect(convertMarkdownToText(`| Dose | ACT |\n| - | - |\n${rows}`)).toBe(expectedText);
+  });
+
+  it('keeps the text of a list that is nested thousands of levels deep', () => {
+    expect(convertMarkdownToText(`${'- '.repeat(5000)}480`)).toMatch(/480$/);
   });
 
   it('keeps any arithmetic expression in any container', () => {

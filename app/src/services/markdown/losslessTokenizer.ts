@@ -1,24 +1,24 @@
 import { Tokenizer, type Tokens } from 'marked';
 
-// Matches the contexts in which "*", "_" and "~" are not emphasis delimiters.
-const LITERAL_DELIMITER_PATTERN = new RegExp(
-  [
-    // An escape, a code span or a link destination.
-    /\\.|`[^`]*`|\]\(https?:[^)]*\)/u,
-    // Multiplication, as in 2.4*1.9 or (a+b)*[Hb].
-    /[\p{L}\p{N})\]%]\*(?=[\p{L}\p{N}(]|[-−.]\d|\[\D)/u,
-    // An exponent or a range, as in 10**9 or 32~~34.
-    /[\p{L}\p{N})](?:\*\*|~~)(?=\d)/u,
-  ]
-    .map((pattern) => pattern.source)
-    .join('|'),
-  'gu',
-);
+// The contexts in which "*", "_" and "~" are not emphasis delimiters.
+const LITERAL_DELIMITER_PATTERNS = [
+  // An escape, a code span or a link destination.
+  /\\.|`[^`]*`|\]\(https?:[^)]*\)/g,
+  // Multiplication, as in 2.4*1.9 or (a+b)*[Hb].
+  /[\p{L}\p{N})\]%]\*(?=[\p{L}\p{N}(]|[-−.]\d|\[\D)/gu,
+  // Unevenly spaced multiplication, as in 2.4 *BSA* 10.
+  / \*[A-Z\d.^]+\*(?= \d)/g,
+  // An exponent or a range, as in 10**9 or 32~~34.
+  /[\p{L}\p{N})](?:\*\*|~~)(?=\d)/gu,
+];
 const OPERAND_END_PATTERN = /[\p{L}\p{N})]/u;
 
 // A quotation starts like a sentence. "> 480 s", ">= 2" and "> baseline" are comparisons.
 const QUOTE_START_PATTERN = /^ *> +[*_]*(?:["“]|\p{Lu}[\p{Ll} ])/u;
 const QUOTE_LINE_PATTERN = /^ *>(?: *$| +(?:(?:[-*]|\d+[.)]) +)?[*_"“]*\p{L})/u;
+
+// marked recurses once per level, so unlimited nesting overflows the stack.
+const MAX_LIST_DEPTH = 6;
 
 const CELL_SEPARATOR_PATTERN = /(?<!\\)\|/;
 
@@ -27,6 +27,8 @@ const CELL_SEPARATOR_PATTERN = /(?<!\\)\|/;
  * A method that returns undefined leaves its input as literal text.
  */
 export class LosslessTokenizer extends Tokenizer {
+  private listDepth = 0;
+
   /** "<target and MAP >" has the shape of an HTML tag. */
   override tag(): undefined {}
 
@@ -37,6 +39,14 @@ export class LosslessTokenizer extends Tokenizer {
 
   /** A line of "=" or "-" would vanish as the underline of a heading. */
   override lheading(): undefined {}
+
+  override list(source: string): Tokens.List | undefined {
+    if (this.listDepth === MAX_LIST_DEPTH) return undefined;
+    this.listDepth++;
+    const list = super.list(source);
+    this.listDepth--;
+    return list;
+  }
 
   override blockquote(source: string): Tokens.Blockquote | undefined {
     const isInListItem = !this.lexer.state.top;
@@ -93,9 +103,10 @@ export class LosslessTokenizer extends Tokenizer {
 /** Replaces each literal delimiter with "+". Returns undefined if the one that starts `source` is literal. */
 function maskLiteralDelimiters(source: string, previousCharacter: string): string | undefined {
   if (OPERAND_END_PATTERN.test(previousCharacter)) return undefined;
-  const mask = (previousCharacter + source)
-    .replace(LITERAL_DELIMITER_PATTERN, (match) => match.replace(/[*_~]/g, '+'))
-    .slice(previousCharacter.length);
+  const mask = LITERAL_DELIMITER_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, (match) => match.replace(/[*_~]/g, '+')),
+    previousCharacter + source,
+  ).slice(previousCharacter.length);
   return mask.startsWith('+') ? undefined : mask;
 }
 

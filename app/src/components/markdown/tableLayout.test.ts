@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { computeColumnWidths } from './columnWidths';
+import { attachUnits, computeColumnWidths } from './tableLayout';
 
 const SMALL_CARD_WIDTH = 256;
 
@@ -12,6 +12,12 @@ const REWARMING_TABLE = buildTable(
   ['Outlet', 'Max gradient', 'Max rate'],
   ['From 30 °C', '4 °C', '0.5 °C/min'],
 );
+
+describe('attachUnits', () => {
+  it('replaces only the space between a number and its unit', () => {
+    expect(attachUnits(REWARMING_TABLE).rows[0][0]).toEqual([{ text: 'From 30\u00A0°C' }]);
+  });
+});
 
 describe('computeColumnWidths', () => {
   it('fits three columns exactly into an answer on a 320-point screen', () => {

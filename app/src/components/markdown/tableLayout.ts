@@ -1,4 +1,4 @@
-import { getSpanText, type Table } from '../../services/markdown/syntaxTree';
+import { getSpanText, type Table, type TableCell } from '../../services/markdown/syntaxTree';
 
 export const CELL_PADDING = 8;
 
@@ -7,6 +7,15 @@ const NARROW_CHARACTER_WIDTH = 5;
 const REGULAR_CHARACTER_WIDTH = 8.5;
 const CAPITAL_WIDTH = 10;
 const WIDE_CHARACTER_WIDTH = 13;
+
+const SPACE_BEFORE_UNIT_PATTERN = /(?<=\d) (?=[°%µ]|[a-z]{1,4}\b)/gi;
+
+/** Puts a no-break space between each number and its unit, so that a narrow column keeps them on one line. */
+export function attachUnits({ header, rows }: Table): Table {
+  const convertCell = (cell: TableCell): TableCell =>
+    cell.map((span) => ({ ...span, text: span.text.replace(SPACE_BEFORE_UNIT_PATTERN, '\u00A0') }));
+  return { header: header.map(convertCell), rows: rows.map((row) => row.map(convertCell)) };
+}
 
 /**
  * Divides `tableWidth` among the columns so that no word or number has to break across lines.

@@ -1,0 +1,30 @@
+import { createSamplePdf } from '@primed/dev/seed/createSamplePdf';
+import { selectTeamSource, sendQuestion } from '../support/askSteps';
+import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/gestures';
+import { createTeam } from '../support/teamSteps';
+
+const PDF_PAGES = [
+  { heading: 'Purpose', paragraphs: ['This document applies to adults.'] },
+  { heading: 'Loading', paragraphs: ['The heparin loading dose is 350 units per kg.'] },
+  { heading: 'Approval', paragraphs: ['Signed by the chief perfusionist.'] },
+];
+
+test('a citation badge shows its passage and opens the PDF at that page', async ({
+  page,
+  backend,
+  launchApp,
+}) => {
+  const { admin, createItem } = await createTeam(backend, 'Lakeside');
+  const fileUrl = await admin.uploadFile(await createSamplePdf('Lakeside', PDF_PAGES));
+  await createItem({ title: 'Heparin dosing', body: '', fileUrl, fileName: 'protocol.pdf' });
+  await launchApp(admin);
+  await selectTeamSource(page, 'Lakeside');
+  await sendQuestion(page, 'What is our heparin loading dose?');
+
+  await tapButton(page.getByText(/350 units per kg/), /^Citation/);
+  await expect(page.getByRole('dialog')).toContainText('The heparin loading dose is 350 units per kg.');
+  await tapButton(page, 'Open at page 2');
+
+  await expect(page.getByText('Page 2 of 3')).toBeVisible();
+});
