@@ -99,6 +99,7 @@ test('equipment list', async ({ page, backend, launchApp }) => {
 test('long schedule', async ({ page, backend, launchApp }) => {
   const team = await createTeam(backend, 'Northside ECMO');
   const names = ['Dana Whitfield', 'Priya Raman', 'Marcus Oyelaran-Castellanos'];
+  await team.admin.sendRequest('PATCH', '/me', { displayName: names[0] });
   const rows = Array.from({ length: 30 }, (_, index) => [
     dayjs()
       .add(index - 7, 'day')

@@ -1,10 +1,11 @@
 import type { SharedItemContent } from '@primed/domain';
 import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { TONES } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
-import { createStyles } from '../../constants/theme';
+import { useTheme } from '../../constants/theme';
 import { compareItems } from '../../services/sharedItems/compareItems';
 import type { ChangedPassage } from '../../services/sharedItems/diffPassages';
 import { TextLink } from './TextLink';
@@ -22,7 +23,6 @@ interface ChangeListProps {
 
 export function ChangeList({ previous, current }: ChangeListProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const changes = useMemo(() => compareItems(previous, current), [previous, current]);
   const [visibleCount, setVisibleCount] = useState(INITIAL_CHANGE_COUNT);
   const nextPageSize = Math.min(changes.length - visibleCount, CHANGE_PAGE_SIZE);
@@ -53,7 +53,6 @@ export function ChangeList({ previous, current }: ChangeListProps): ReactNode {
 
 function PassageText({ passage }: { passage: ChangedPassage }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   // A screen reader ignores the strikethrough, and would read "45 30" as if both were current.
   const label = passage
     .map(({ type, text }) => (type === 'unchanged' ? text.trim() : t(`sharedItem.changes.${type}`, { text })))
@@ -67,9 +66,7 @@ function PassageText({ passage }: { passage: ChangedPassage }): ReactNode {
           ) : (
             <Fragment key={index}>
               {index > 0 && ' '}
-              <Text variant={type === 'added' ? 'bodyStrong' : 'body'} style={styles[type]}>
-                {PADDING + text + PADDING}
-              </Text>
+              <ChangedWords type={type} text={text} />
             </Fragment>
           ),
         )}
@@ -78,12 +75,23 @@ function PassageText({ passage }: { passage: ChangedPassage }): ReactNode {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+/** The line covers only the text: across the padding it would look like a minus sign. */
+function ChangedWords({ type, text }: { type: 'removed' | 'added'; text: string }): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[type === 'added' ? 'success' : 'error'];
+  return (
+    <Text style={{ backgroundColor: colors[background] }}>
+      {PADDING}
+      <Text variant={type === 'added' ? 'bodyStrong' : 'body'} color={foreground} style={styles[type]}>
+        {text}
+      </Text>
+      {PADDING}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  removed: {
-    color: colors.error,
-    backgroundColor: colors.errorContainer,
-    textDecorationLine: 'line-through',
-  },
-  added: { color: colors.success, backgroundColor: colors.successContainer, textDecorationLine: 'underline' },
-}));
+  removed: { textDecorationLine: 'line-through' },
+  added: { textDecorationLine: 'underline' },
+});

@@ -16,7 +16,7 @@ import { Text } from '../../components/Text';
 import type { LocalItem } from '../../database/sharedItemsView';
 import { useOpenChat } from '../../hooks/useOpenChat';
 import { useSharedItem } from '../../hooks/useTeams';
-import { formatFullDate, toLocalDate } from '../../localization/formatters';
+import { formatFullDate } from '../../localization/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { RecentRuns } from '../checklist/RecentRuns';
 import { StartRunFooter } from '../checklist/StartRunFooter';
@@ -28,6 +28,7 @@ import { MissingItem } from './MissingItem';
 import { ScreenFooter } from './ScreenFooter';
 import { useItemActions } from './useItemActions';
 import { useLastReadContent } from './useLastReadContent';
+import { useToday } from './useToday';
 
 export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactNode {
   const query = useSharedItem(route.params.itemId);
@@ -46,7 +47,7 @@ function ItemView({ localItem }: { localItem: LocalItem }): ReactNode {
   const lastReadContent = useLastReadContent(localItem);
   const { item } = localItem;
   const { kind, pdfTextStatus, reviewDueDate } = item;
-  const isOverdue = isReviewOverdue(reviewDueDate, toLocalDate());
+  const isOverdue = isReviewOverdue(reviewDueDate, useToday());
   const date = reviewDueDate ? formatFullDate(reviewDueDate) : '';
 
   return (

@@ -4,11 +4,11 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
-import { toLocalDate } from '../../localization/formatters';
 import { getSpanText, type Table } from '../../services/markdown/syntaxTree';
 import { matchesRow } from '../../services/sharedItems/rowSearch';
 import { countLeadingPastRows, getRowTimings } from '../../services/sharedItems/scheduleRows';
 import { TableRow } from './TableRow';
+import { useToday } from './useToday';
 
 const MIN_SEARCHABLE_ROW_COUNT = 10;
 const ROW_PAGE_SIZE = 60;
@@ -16,7 +16,7 @@ const ROW_PAGE_SIZE = 60;
 /** A schedule starts at today's row, with the earlier ones one tap away. */
 export function TableCard({ table, isSchedule }: { table: Table; isSchedule: boolean }): ReactNode {
   const { t } = useTranslation();
-  const today = toLocalDate();
+  const today = useToday();
   const [searchText, setSearchText] = useState('');
   const [isPastVisible, setIsPastVisible] = useState(false);
   const [rowLimit, setRowLimit] = useState(ROW_PAGE_SIZE);

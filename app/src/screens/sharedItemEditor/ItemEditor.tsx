@@ -97,7 +97,7 @@ export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps)
         value={mode}
         onChange={changeMode}
       />
-      {serverItem && serverItem.version !== initialItem?.version && (
+      {serverItem && initialItem && isSuperseded(initialItem, serverItem) && (
         <Banner
           icon={TriangleAlert}
           message={t('sharedItem.editor.outdated', {
@@ -137,6 +137,11 @@ function ItemPreview({ values }: { values: ItemForm }): ReactNode {
 function selectEditableItem(localItem: LocalItem | null): SharedItem | null {
   if (localItem?.edit?.isDeletion === false) return localItem.edit.item;
   return localItem?.item ?? null;
+}
+
+/** An equal `updatedAt` means that the newer version is `item` itself, a queued save that has synced since. */
+function isSuperseded(item: SharedItem, serverItem: SharedItem): boolean {
+  return serverItem.version !== item.version && serverItem.updatedAt !== item.updatedAt;
 }
 
 function convertToAttachment({ url, fileName, mimeType, sizeBytes }: ImportedFile): Attachment {

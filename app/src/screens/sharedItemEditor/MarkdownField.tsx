@@ -9,7 +9,7 @@ import { SPACING } from '../../constants/layout';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { formatCount } from '../../localization/formatters';
 import type { ItemForm } from '../../services/sharedItems/itemForm';
-import { continueList } from '../../services/sharedItems/lineFormats';
+import { adjustLineBreak } from '../../services/sharedItems/lineBreaks';
 import type { MarkdownFieldName, TextFormatting } from './useTextFormatting';
 
 interface MarkdownFieldProps {
@@ -37,8 +37,8 @@ export function MarkdownField({
     t('sharedItem.editor.errors.bodyTooLong', { limit: formatCount(MAX_ITEM_BODY_LENGTH) });
 
   function handleChangeText(text: string): void {
-    const continuation = continueList({ text: field.value, selection: formatting.selection }, text);
-    if (continuation) formatting.applyEdit(name, continuation);
+    const adjustedState = adjustLineBreak({ text: field.value, selection: formatting.selection }, text);
+    if (adjustedState) formatting.applyEdit(name, adjustedState);
     else field.onChange(text);
   }
 

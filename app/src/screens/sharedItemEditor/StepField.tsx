@@ -53,7 +53,9 @@ export function StepField({
           fieldState.invalid && boxStyles.invalid,
         ]}
       >
-        <StepNumber position={position} />
+        <View style={styles.position}>
+          <StepNumber position={position} />
+        </View>
         <TextInput
           ref={field.ref}
           multiline
@@ -85,7 +87,8 @@ export function StepField({
 
 const styles = StyleSheet.create({
   step: { gap: 6 },
-  box: { paddingLeft: SPACING.sm },
-  input: { flex: 1, paddingVertical: SPACING.md },
+  box: { alignItems: 'stretch', paddingLeft: SPACING.sm },
+  position: { paddingTop: SPACING.sm },
+  input: { flex: 1, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   actions: { marginVertical: -6 },
 });

@@ -27,13 +27,27 @@ export function toggleInlineFormat(state: TextState, format: InlineFormat): Text
     const text = replaceRange(state.text, createCaret(range.end), marker + marker);
     return { text, selection: createCaret(range.end + marker.length) };
   }
+  const content = {
+    start: range.start + replacement.indexOf(marker) + marker.length,
+    end: range.start + replacement.lastIndexOf(marker),
+  };
+  // A caret stays a caret, or the next keystroke would replace the word.
+  const { start, end } = state.selection;
   return {
     text: replaceRange(state.text, range, replacement),
-    selection: {
-      start: range.start + replacement.indexOf(marker) + marker.length,
-      end: range.start + replacement.lastIndexOf(marker),
-    },
+    selection: start === end ? createCaret(start + marker.length) : content,
   };
+}
+
+/** Moves a caret that is at the end of bold or italic text past the closing markers. */
+export function leaveSpansAtCaret(state: TextState): TextState {
+  for (const { marker, spanPattern } of Object.values(INLINE_FORMATS)) {
+    const span = findEnclosingMatch(state, spanPattern, 1);
+    if (span?.end === state.selection.start + marker.length) {
+      return leaveSpansAtCaret(closeOrUnwrapSpan(state, span, marker));
+    }
+  }
+  return state;
 }
 
 /** Replaces the selection with a link to `address`, which is labeled with the selected text if there is any. */

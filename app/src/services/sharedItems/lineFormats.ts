@@ -11,8 +11,6 @@ const LINE_FORMATS: Record<LineFormat, { pattern: RegExp; createMarker(position:
 /** Matches the indentation and the heading or list marker of a line, both optional. */
 export const LINE_PREFIX_PATTERN = /^( *)(?:(?:#{1,6}|[-*+]|\d+[.)]) +)?/;
 
-const LIST_ITEM_PATTERN = /^( *)(?:([-*+])|(\d+)([.)])) /;
-
 export function hasLineFormat(state: TextState, format: LineFormat): boolean {
   const { start, end } = getLineRange(state);
   return LINE_FORMATS[format].pattern.test(state.text.slice(start, end));
@@ -40,36 +38,4 @@ export function toggleLineFormat(state: TextState, format: LineFormat): TextStat
     text: replaceRange(state.text, range, replacement),
     selection: lines.length > 1 ? { start: range.start, end } : createCaret(end),
   };
-}
-
-/**
- * If `text` is the `previous` text with one line break typed in a list item, starts the next item, or ends the
- * list after an empty one. Returns null for any other edit.
- */
-export function continueList(previous: TextState, text: string): TextState | null {
-  const offset = findInsertedLineBreak(previous, text);
-  if (offset === undefined) return null;
-  const range = getLineRange({ text: previous.text, selection: createCaret(offset) });
-  const match = LIST_ITEM_PATTERN.exec(previous.text.slice(range.start, offset));
-  if (!match) return null;
-
-  const [prefix, indentation, bullet, position, delimiter] = match;
-  if (range.start + prefix.length === range.end) {
-    // Without the blank line, Markdown would append the next paragraph to the last item.
-    return { text: replaceRange(previous.text, range, '\n'), selection: createCaret(range.start + 1) };
-  }
-  const marker = bullet ?? `${Number(position) + 1}${delimiter}`;
-  const insertion = `\n${indentation}${marker} `;
-  return {
-    text: replaceRange(previous.text, createCaret(offset), insertion),
-    selection: createCaret(offset + insertion.length),
-  };
-}
-
-/** The selection event precedes the text event on some platforms, so the caret can be on either side of the break. */
-function findInsertedLineBreak(previous: TextState, text: string): number | undefined {
-  const { start } = previous.selection;
-  return [start, start - 1].find(
-    (offset) => text[offset] === '\n' && replaceRange(previous.text, createCaret(offset), '\n') === text,
-  );
 }

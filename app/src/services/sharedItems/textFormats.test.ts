@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { insertLink, toggleInlineFormat } from './inlineFormats';
-import { continueList, toggleLineFormat } from './lineFormats';
+import { adjustLineBreak } from './lineBreaks';
+import { toggleLineFormat } from './lineFormats';
 
 /** In `markedText`, "|" is the caret and "«»" encloses a selection. */
 function parseState(markedText) {
@@ -19,14 +20,14 @@ describe('toggleInlineFormat', () => {
   it.each([
     ['wraps the selection', 'Keep «the ACT» high', 'Keep **«the ACT»** high'],
     ['leaves selected spaces outside', 'Keep« the ACT »high', 'Keep **«the ACT»** high'],
-    ['wraps the whole number at the caret', 'Flow 2|.4 L', 'Flow **«2.4»** L'],
+    ['wraps the whole number at the caret', 'Flow 2|.4 L', 'Flow **2|.4** L'],
     ['wraps each list item after its marker', '«- Clamp\n- Vent»', '- **«Clamp**\n- **Vent»**'],
     ['merges the spans inside the selection', '«Stop **the** pump»', '**«Stop the pump»**'],
     ['opens an empty span between words', 'Keep |', 'Keep **|**'],
     ['removes an empty span', 'Keep **|**', 'Keep |'],
     ['leaves the span at the end of its text', '**Stop |**', '**Stop** |'],
     ['unwraps the selected span', 'Keep **«the ACT»** high', 'Keep «the ACT» high'],
-    ['wraps a word between two spans', '**A** o|r **B**', '**A** **«or»** **B**'],
+    ['wraps a word between two spans', '**A** o|r **B**', '**A** **o|r** **B**'],
   ])('%s', (_behavior, before, expected) => {
     expect(formatState(toggleInlineFormat(parseState(before), 'bold'))).toBe(expected);
   });
@@ -52,19 +53,21 @@ describe('toggleLineFormat', () => {
   });
 });
 
-describe('continueList', () => {
+describe('adjustLineBreak', () => {
   it.each([
     ['- Clamp|', '- Clamp\n- |'],
     ['9. Clamp|\n\nLater', '9. Clamp\n10. |\n\nLater'],
+    ['- **_Stop|_**', '- **_Stop_**\n- |'],
+    ['**Stop|**', '**Stop**\n|'],
     ['- Clamp\n- |', '- Clamp\n\n|'],
   ])('handles a line break typed in %j', (before, expected) => {
-    expect(formatState(continueList(parseState(before), before.replace('|', '\n')))).toBe(expected);
+    expect(formatState(adjustLineBreak(parseState(before), before.replace('|', '\n')))).toBe(expected);
   });
 
   it('continues the list when the selection event arrives before the text', () => {
     const previous = { text: '- Clamp', selection: { start: 8, end: 8 } };
 
-    expect(formatState(continueList(previous, '- Clamp\n'))).toBe('- Clamp\n- |');
+    expect(formatState(adjustLineBreak(previous, '- Clamp\n'))).toBe('- Clamp\n- |');
   });
 
   it.each([
@@ -72,7 +75,7 @@ describe('continueList', () => {
     ['- Clamp|', '- Clamps'],
     ['- Clamp|', '- Clamp\nPasted'],
   ])('ignores the edit from %j to %j', (before, text) => {
-    expect(continueList(parseState(before), text)).toBeNull();
+    expect(adjustLineBreak(parseState(before), text)).toBeNull();
   });
 });
 
