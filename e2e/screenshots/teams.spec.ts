@@ -122,7 +122,7 @@ test('failed first download', async ({ page, backend, launchApp }) => {
   await captureScreen(page, 'teams-not-downloaded');
   await page.unrouteAll();
   await page.route('**/media/*', (route) => route.abort());
-  await page.getByText('files not downloaded yet').scrollIntoViewIfNeeded({ timeout: 60_000 });
+  await page.getByText('files left to download').scrollIntoViewIfNeeded({ timeout: 60_000 });
   await captureScreen(page, 'teams-files-missing');
 });
 
@@ -148,4 +148,6 @@ test('queued and rejected edits', async ({ page, backend, launchApp }) => {
   await setAirplaneMode(page, false);
   await page.getByRole('button', { name: /Version 2.*Draft/ }).waitFor();
   await captureScreen(page, 'teams-edit-rejected');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'teams-list-rejected');
 });

@@ -75,11 +75,9 @@ export async function searchItems(
   const terms = searchText.toLowerCase().trim().split(/\s+/);
   const rows = await reader.selectRows<ItemSummary & { text: string }>(
     `SELECT ${SUMMARY_COLUMNS}, substr(search_text, instr(search_text, char(10))) AS text FROM visible_items
-     WHERE team_id = ? AND id IN (
-       SELECT id FROM shared_items WHERE row_id IN (SELECT rowid FROM shared_items_search(?))
-       UNION ALL
-       SELECT id FROM item_edits WHERE row_id IN (SELECT rowid FROM item_edits_search(?))
-     )
+     WHERE team_id = ? AND CASE WHEN is_edit
+       THEN row_id IN (SELECT rowid FROM item_edits_search(?))
+       ELSE row_id IN (SELECT rowid FROM shared_items_search(?)) END
      ORDER BY (SELECT count(*) FROM json_each(?) WHERE instr(lower(title), value)) DESC, title, id
      LIMIT ? OFFSET ?`,
     [teamId, matchQuery, matchQuery, JSON.stringify(terms), limit, offset],

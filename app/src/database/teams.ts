@@ -7,6 +7,7 @@ export interface CachedTeam extends Team {
   refreshedAt: number | null;
   /** The number of items that others added or changed and the user has not opened since. */
   unreadCount: number;
+  rejectedEditCount: number;
 }
 
 export interface ItemCursor {
@@ -16,9 +17,10 @@ export interface ItemCursor {
 
 /** Lists the user's teams by name. */
 export async function listTeams(reader: Reader): Promise<CachedTeam[]> {
-  const rows = await reader.selectRows<{ data: string; refreshedAt: number | null; unreadCount: number }>(
+  const rows = await reader.selectRows<Omit<CachedTeam, keyof Team> & { data: string }>(
     `SELECT data, refreshed_at AS refreshedAt,
-       (SELECT count(*) FROM unread_items CROSS JOIN shared_items USING (id) WHERE team_id = teams.id) AS unreadCount
+       (SELECT count(*) FROM unread_items CROSS JOIN shared_items USING (id) WHERE team_id = teams.id) AS unreadCount,
+       (SELECT count(rejection_code) FROM item_edits WHERE team_id = teams.id) AS rejectedEditCount
      FROM teams ORDER BY lower(data ->> 'name'), id`,
   );
   return rows.map(({ data, ...row }) => ({ ...JSON.parse(data), ...row }));

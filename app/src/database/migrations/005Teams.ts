@@ -18,8 +18,8 @@ function defineItemTable(tableName: string): string {
     ${defineFileReferences(tableName, "new.data -> 'fileUrl'")}`;
 }
 
-const ITEM_COLUMNS =
-  'id, team_id, kind, title, version, updated_at, review_due_date, mime_type, step_count, search_text, data';
+const ITEM_COLUMNS = `row_id, id, team_id, kind, title, version, updated_at,
+  review_due_date, mime_type, step_count, search_text, data`;
 
 export const TEAMS_MIGRATION = `
   CREATE TABLE teams (
@@ -53,10 +53,10 @@ export const TEAMS_MIGRATION = `
 
   -- A pending edit hides the server's version. A rejected save shows only if there is no such version.
   CREATE VIEW visible_items AS
-    SELECT ${ITEM_COLUMNS} FROM shared_items
+    SELECT false AS is_edit, ${ITEM_COLUMNS} FROM shared_items
     WHERE id NOT IN (SELECT id FROM item_edits WHERE rejection_code IS NULL)
     UNION ALL
-    SELECT ${ITEM_COLUMNS} FROM item_edits
+    SELECT true AS is_edit, ${ITEM_COLUMNS} FROM item_edits
     WHERE NOT is_deletion AND (rejection_code IS NULL OR id NOT IN (SELECT id FROM shared_items));
 
   -- The items that someone else added or changed. last_read_data is null for an added item.

@@ -53,10 +53,10 @@ export const team = {
     updateCount_one: '{{count}} update',
     updateCount_other: '{{count}} updates',
     emptyTitle: 'No teams yet',
-    emptyHint: 'Your department’s protocols, checklists and schedules, even offline.',
+    emptyHint: 'Shared protocols, checklists and schedules, even offline.',
     add: 'Add a team',
-    joinHint: 'Ask your team’s admin for one',
-    createHint: 'Share protocols and checklists',
+    joinHint: 'Ask your admin for one',
+    createHint: 'Share your protocols',
   },
   create: {
     title: 'Create a team',
@@ -82,6 +82,7 @@ export const team = {
   },
   items: {
     search: 'Search {{name}}',
+    searchUnnamed: 'Search this team',
     tabWithUpdates: '{{label}}, has updates',
     memberEmptyHint: 'What your team’s admins add will appear here.',
     version: 'Version {{version}}',
@@ -98,8 +99,8 @@ export const team = {
   availability: {
     complete: 'Available offline · synced {{time}}',
     incomplete: 'Not fully downloaded yet',
-    missingFiles_one: 'Synced {{time}} · {{count}} file not downloaded yet',
-    missingFiles_other: 'Synced {{time}} · {{count}} files not downloaded yet',
+    missingFiles_one: 'Synced {{time}} · {{count}} file left to download',
+    missingFiles_other: 'Synced {{time}} · {{count}} files left to download',
   },
   invite: {
     action: 'Invite',

@@ -73,7 +73,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderRadius: RADIUS.input,
+    borderRadius: RADIUS.badge,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },

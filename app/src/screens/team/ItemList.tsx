@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { QueryView } from '../../components/QueryView';
@@ -35,6 +35,10 @@ export function ItemList({
   floatingButton,
 }: ItemListProps): ReactNode {
   const { query, loadNextPage } = usePagedLocalQuery({ key: queryKey, tables: TEAM_TABLES, readPage });
+  const listRef = useRef<FlashListRef<ItemSummary>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [searchText]);
 
   function renderItems(items: ItemSummary[]): ReactNode {
     if (items.length === 0 && team.refreshedAt === null) return <FirstDownloadState />;
@@ -43,6 +47,7 @@ export function ItemList({
     return (
       <>
         <FlashList
+          ref={listRef}
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item, index }) => (

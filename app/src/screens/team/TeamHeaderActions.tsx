@@ -12,16 +12,15 @@ import { renameTeam } from '../../services/teams/teamApi';
 import { useAccount } from '../../store/AuthContext';
 import { promptText, showActionSheet } from '../../store/overlayStore';
 import { InviteSheet } from './InviteSheet';
+import { runOnlineAction } from './runOnlineAction';
 import { formatTeamDetails } from './teamText';
 import { useInviteSheet } from './useInviteSheet';
-import { useOnlineAction } from './useOnlineAction';
 import { useTeamExitActions } from './useTeamExitActions';
 
 export function TeamHeaderActions({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useAppNavigation();
-  const runOnline = useOnlineAction();
   const exitActions = useTeamExitActions(team);
   const { sheetProps, showNewInvite } = useInviteSheet(team);
   const isAdmin = team.role === 'admin';
@@ -45,7 +44,7 @@ export function TeamHeaderActions({ team }: { team: Team }): ReactNode {
         icon: KeyRound,
         onPress: () => navigation.navigate('TeamInvites', params),
       },
-      { label: t('team.rename.action'), icon: Pencil, onPress: () => runOnline(promptNewName) },
+      { label: t('team.rename.action'), icon: Pencil, onPress: () => runOnlineAction(promptNewName) },
     ];
     showActionSheet({
       title: team.name,

@@ -26,10 +26,10 @@ import { useAccount } from '../../store/AuthContext';
 import { useIsOnline } from '../../store/connectivityStore';
 import { confirmAction } from '../../store/overlayStore';
 import { InviteSheet } from './InviteSheet';
-import { formatInviteValidity } from './teamText';
+import { runOnlineAction } from './runOnlineAction';
 import { TeamQueryView } from './TeamQueryView';
+import { formatInviteValidity } from './teamText';
 import { INVITES_QUERY_KEY, useInviteSheet } from './useInviteSheet';
-import { useOnlineAction } from './useOnlineAction';
 
 export function TeamInvitesScreen({ route }: ScreenProps<'TeamInvites'>): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +55,6 @@ export function TeamInvitesScreen({ route }: ScreenProps<'TeamInvites'>): ReactN
 function InviteList({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const runOnline = useOnlineAction();
   const { sheetProps, showInvite, showNewInvite } = useInviteSheet(team);
   const invitesQuery = useQuery({
     queryKey: [INVITES_QUERY_KEY, team.id],
@@ -77,7 +76,7 @@ function InviteList({ team }: { team: Team }): ReactNode {
   }
 
   function handleRevoke(invite: Invite): void {
-    runOnline(() => confirmRevocation(invite));
+    runOnlineAction(() => confirmRevocation(invite));
   }
 
   function renderInvites(invites: Invite[]): ReactNode {

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
@@ -18,7 +20,11 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
         {teamQuery.data && <TeamHeaderActions team={teamQuery.data} />}
       </Header>
       <SyncBanner />
-      <TeamQueryView query={teamQuery}>{(team) => <TeamTabs team={team} />}</TeamQueryView>
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <TeamQueryView query={teamQuery}>{(team) => <TeamTabs team={team} />}</TeamQueryView>
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

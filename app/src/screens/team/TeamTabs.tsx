@@ -22,6 +22,7 @@ import { KindTab } from './KindTab';
 import { KindTabLabel } from './KindTabLabel';
 
 const TAB_PADDING = 10;
+const MAX_PLACEHOLDER_NAME_LENGTH = 24;
 
 const Tabs = createMaterialTopTabNavigator<Record<SharedItemKind, undefined>>();
 
@@ -33,6 +34,10 @@ export function TeamTabs({ team }: { team: CachedTeam }): ReactNode {
   const [activeKind, setActiveKind] = useState<SharedItemKind>(SHARED_ITEM_KINDS[0]);
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
+  const searchLabel =
+    team.name.length > MAX_PLACEHOLDER_NAME_LENGTH
+      ? t('team.items.searchUnnamed')
+      : t('team.items.search', { name: team.name });
   const { data: unreadKinds = [] } = useLocalQuery({
     key: ['unreadKinds', team.id],
     tables: TEAM_TABLES,
@@ -78,7 +83,7 @@ export function TeamTabs({ team }: { team: CachedTeam }): ReactNode {
         <>
           {!isSearching && <MaterialTopTabBar {...props} />}
           <SearchField
-            label={t('team.items.search', { name: team.name })}
+            label={searchLabel}
             value={searchText}
             style={[styles.search, !isSearching && styles.searchBelowTabs]}
             onChangeText={setSearchText}

@@ -19,15 +19,14 @@ import { createTeam } from '../../services/teams/teamApi';
 import { useAccount } from '../../store/AuthContext';
 import { useIsOnline } from '../../store/connectivityStore';
 import { promptText } from '../../store/overlayStore';
+import { runOnlineAction } from './runOnlineAction';
 import { TeamCard } from './TeamCard';
-import { useOnlineAction } from './useOnlineAction';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();
   const teamsQuery = useTeams();
-  const runOnline = useOnlineAction();
 
   function openTeam(teamId: string): void {
     navigation.navigate('Team', { teamId });
@@ -65,14 +64,14 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>): ReactNode {
                   title={t('team.join.title')}
                   subtitle={t(isOnline ? 'team.list.joinHint' : 'team.needsConnection')}
                   subtitleLineCount={2}
-                  onPress={() => runOnline(() => navigation.navigate('JoinTeam'))}
+                  onPress={() => runOnlineAction(() => navigation.navigate('JoinTeam'))}
                 />
                 <ListRow
                   icon={Plus}
                   title={t('team.create.title')}
                   subtitle={t(isOnline ? 'team.list.createHint' : 'team.needsConnection')}
                   subtitleLineCount={2}
-                  onPress={() => runOnline(promptTeamName)}
+                  onPress={() => runOnlineAction(promptTeamName)}
                 />
               </RowGroup>
             </Section>

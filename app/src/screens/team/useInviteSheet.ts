@@ -7,7 +7,7 @@ import { getErrorCode } from '../../services/appError';
 import { createInvite } from '../../services/teams/teamApi';
 import { useAccount } from '../../store/AuthContext';
 import type { InviteSheetProps } from './InviteSheet';
-import { useOnlineAction } from './useOnlineAction';
+import { runOnlineAction } from './runOnlineAction';
 
 export const INVITES_QUERY_KEY = 'invites';
 
@@ -22,7 +22,6 @@ export function useInviteSheet(team: Team): InviteSheetControls {
   const { t } = useTranslation();
   const account = useAccount();
   const queryClient = useQueryClient();
-  const runOnline = useOnlineAction();
   const [isVisible, setIsVisible] = useState(false);
   const [invite, setInvite] = useState<Invite | null>(null);
 
@@ -46,6 +45,6 @@ export function useInviteSheet(team: Team): InviteSheetControls {
   return {
     sheetProps: { isVisible, teamName: team.name, invite, onClose: () => setIsVisible(false) },
     showInvite,
-    showNewInvite: () => runOnline(createAndShowInvite),
+    showNewInvite: () => runOnlineAction(createAndShowInvite),
   };
 }

@@ -6,7 +6,8 @@ import type { ItemSummary } from '../../database/sharedItemsView';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
 import { useAppNavigation } from '../../navigation/screenParams';
 import { playSelectionHaptic } from '../../services/haptics';
-import { confirmAction, showActionSheet } from '../../store/overlayStore';
+import { showActionSheet } from '../../store/overlayStore';
+import { confirmItemDeletion } from '../sharedItem/confirmItemDeletion';
 
 /** Returns a function that opens an admin's shortcuts to Edit and Delete. The item's screen also has both. */
 export function useItemMenu(teamId: string, { id: itemId, kind, title }: ItemSummary): () => void {
@@ -15,13 +16,7 @@ export function useItemMenu(teamId: string, { id: itemId, kind, title }: ItemSum
   const deletion = useLocalMutation(queueItemDeletion);
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('sharedItem.deletion.title', { title }),
-      message: t('sharedItem.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(itemId);
+    if (await confirmItemDeletion(title)) deletion.mutate(itemId);
   }
 
   return () => {

@@ -7,13 +7,12 @@ import { showToast } from '../../components/toasts';
 import { removeMember, setMemberRole } from '../../services/teams/teamApi';
 import { useAccount } from '../../store/AuthContext';
 import { confirmAction, showActionSheet } from '../../store/overlayStore';
-import { useOnlineAction } from './useOnlineAction';
+import { runOnlineAction } from './runOnlineAction';
 
 /** Returns a function that opens an admin's actions on `member`. */
 export function useMemberMenu(member: TeamMember): () => void {
   const { t } = useTranslation();
   const account = useAccount();
-  const runOnline = useOnlineAction();
   const name = member.displayName;
   const isCurrentUser = member.userId === account.userId;
 
@@ -53,19 +52,19 @@ export function useMemberMenu(member: TeamMember): () => void {
     label: t('team.members.promote'),
     description: t('team.members.promoteHint'),
     icon: ShieldCheck,
-    onPress: () => runOnline(promoteMember),
+    onPress: () => runOnlineAction(promoteMember),
   };
   const demoteAction = {
     label: t('team.members.demote'),
     description: t('team.members.demoteHint'),
     icon: User,
-    onPress: () => runOnline(demoteMember),
+    onPress: () => runOnlineAction(demoteMember),
   };
   const removeAction = {
     label: t('team.members.remove'),
     icon: UserMinus,
     isDestructive: true,
-    onPress: () => runOnline(confirmRemoval),
+    onPress: () => runOnlineAction(confirmRemoval),
   };
   const roleAction = member.role === 'admin' ? demoteAction : promoteAction;
   const actions = isCurrentUser ? [roleAction] : [roleAction, removeAction];

@@ -9,14 +9,13 @@ import { useAppNavigation } from '../../navigation/screenParams';
 import { deleteTeam, leaveTeam } from '../../services/teams/teamApi';
 import { useAccount } from '../../store/AuthContext';
 import { confirmAction } from '../../store/overlayStore';
-import { useOnlineAction } from './useOnlineAction';
+import { runOnlineAction } from './runOnlineAction';
 
 /** Returns Leave, unless the user is the only member, and Delete for an admin. Both close the team's screens. */
 export function useTeamExitActions({ id: teamId, name, role, memberCount }: Team): RowAction[] {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useAppNavigation();
-  const runOnline = useOnlineAction();
 
   function closeTeamScreens(): void {
     const { routes } = navigation.getState();
@@ -67,13 +66,13 @@ export function useTeamExitActions({ id: teamId, name, role, memberCount }: Team
     label: t('team.leave.action'),
     icon: LogOut,
     isDestructive: true,
-    onPress: () => runOnline(confirmLeaving),
+    onPress: () => runOnlineAction(confirmLeaving),
   };
   const deleteAction = {
     label: t('team.delete.action'),
     icon: Trash,
     isDestructive: true,
-    onPress: () => runOnline(confirmDeletion),
+    onPress: () => runOnlineAction(confirmDeletion),
   };
   if (role === 'member') return [leaveAction];
   return memberCount > 1 ? [leaveAction, deleteAction] : [deleteAction];

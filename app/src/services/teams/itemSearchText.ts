@@ -13,5 +13,8 @@ function removeMarkdownSyntax(markdown: string): string {
     .replace(/^[ |:-]+$/gm, '')
     .replace(/^ *(?:#+|>|[-*+]) +/gm, '')
     .replace(/\[([^[\]]*)\]\([^()]*\)/g, '$1')
-    .replace(/\\(\W)|[*_`|]/g, '$1');
+    .replace(/^\| (.*) \|$/gm, '$1;')
+    .replace(/ \| /g, ', ')
+    .replace(/(?<![\w\\])(\*\*|[*_`])(\S.*?)\1/g, '$2')
+    .replace(/\\(\W)/g, '$1');
 }
