@@ -4,11 +4,9 @@ import { convertMarkdownToText } from '../../services/markdown/convertMarkdownTo
 import { closeOpenMarkup } from '../../services/markdown/partialMarkdown';
 import { orderCitedSources, removeMarkers, renumberMarkers } from './citationNumbers';
 import { formatEvidenceNotice, formatSourceDetails } from './sourceLabels';
-import { spellOutSymbols } from './spellOutSymbols';
 
 const LIST_SYMBOL_PATTERN = /[•☐☑] /g;
 const LINK_ADDRESS_PATTERN = / \(https?:\S+\)/g;
-const UNPUNCTUATED_LINE_END_PATTERN = /(?<=[^\s.,;:!?”"])$/gm;
 
 /** Returns the answer with the citation numbers, sources and notices that the screen shows, then the footer. */
 export function formatAnswerAsMarkdown(message: MessageData): string {
@@ -26,13 +24,13 @@ export function formatAnswerAsText(message: MessageData): string {
   return convertMarkdownToText(formatAnswerAsMarkdown(message));
 }
 
-/** Returns the answer without markup, markers or sources. Every line ends in punctuation, so the voice pauses. */
+/** Returns the answer without markup, markers or sources. Operators stay, for `toSpokenText` to spell out. */
 export function formatAnswerForSpeech(message: MessageData): string {
   const text = removeMarkers(convertMarkdownToText(closeOpenMarkup(message.text)), message.sources)
     .replace(LIST_SYMBOL_PATTERN, '')
     .replace(LINK_ADDRESS_PATTERN, '');
   return joinParagraphs([
-    spellOutSymbols(text).replace(UNPUNCTUATED_LINE_END_PATTERN, '.'),
+    text,
     formatIncompleteNotice(message),
     formatEvidenceNotice(message),
     t('ask.footer'),
