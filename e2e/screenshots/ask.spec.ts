@@ -24,6 +24,9 @@ test('answers', async ({ page, backend, launchApp }) => {
   await sendQuestion(page, 'What are the rewarming limits on bypass?');
   await page.getByText(FOOTER).nth(1).waitFor();
   await captureScreen(page, 'ask-follow-up');
+  await page.getByText('Target ACT on CPB?').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Go to the latest answer' }).waitFor();
+  await captureScreen(page, 'ask-scrolled-back');
   await tapButton(page, /^Answer from/);
   await captureScreen(page, 'ask-source-selector');
 });

@@ -29,6 +29,7 @@ export function getQuestionField(page) {
 }
 
 export async function sendQuestion(page, text) {
+  await getQuestionField(page).click();
   await getQuestionField(page).fill(text);
   await tapButton(page, 'Send');
 }

@@ -7,7 +7,7 @@ export const history = {
   pastWeek: 'Past week',
   empty: {
     title: 'No chats yet',
-    hint: 'Your questions and answers are saved here.',
+    hint: 'Everything you ask is saved here.',
     action: 'Ask a question',
   },
   rename: { title: 'Rename chat', fieldLabel: 'Title' },

@@ -1,13 +1,12 @@
 import { MAX_IMAGE_COUNT, MAX_QUESTION_LENGTH } from '@primed/domain';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
-import Square from 'lucide-react-native/icons/square';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { SHADOW, SPACING } from '../../constants/layout';
-import { createStyles } from '../../constants/theme';
+import { createStyles, useTheme } from '../../constants/theme';
 import { useChatService } from '../../store/ChatProvider';
 import { useIsOnline } from '../../store/connectivityStore';
 import { usePhotoPicker } from '../files/usePhotoPicker';
@@ -18,6 +17,7 @@ import { ChatNotice } from './ChatNotice';
 import { DraftPhotos } from './DraftPhotos';
 import { CharacterCounter, QuestionInput } from './QuestionInput';
 import { RoundButton } from './RoundButton';
+import { SendButton } from './SendButton';
 import { SourceSelector } from './SourceSelector';
 import type { ChatSourceState } from './useChatSource';
 import { useIsAnswering } from './useIsAnswering';
@@ -31,6 +31,7 @@ export function Composer({
   isFollowUp: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const { draft, stopAnswer } = useChatService();
   const { chatId, text, imageUrls } = useStore(draft);
@@ -67,6 +68,7 @@ export function Composer({
 
   return (
     <View style={styles.container}>
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
       <View style={styles.notices}>
         <ChatNotice
           source={source}
@@ -79,7 +81,7 @@ export function Composer({
       </View>
       {!dictation.isListening && (
         <View style={styles.toolbar}>
-          <SourceSelector source={source} isItemVisible={isFollowUp} />
+          <SourceSelector source={source} />
           <CharacterCounter length={text.length} />
         </View>
       )}
@@ -89,41 +91,31 @@ export function Composer({
           isProcessing={photoPicker.isProcessing}
           onRemove={(removedUrl) => changePhotos(imageUrls.filter((url) => url !== removedUrl))}
         />
-        <View style={styles.inputRow}>
+        <QuestionInput
+          ref={inputRef}
+          value={text}
+          readOnly={submission.isPending}
+          isFollowUp={isFollowUp}
+          hasPhotos={imageUrls.length > 0}
+          onChangeText={changeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+        <View style={styles.buttons}>
           <RoundButton
             icon={Plus}
             label={t('ask.composer.attach')}
             isDisabled={photoPicker.isProcessing || submission.isPending}
             onPress={photoPicker.openPicker}
           />
-          <QuestionInput
-            ref={inputRef}
-            value={text}
-            readOnly={submission.isPending}
-            isFollowUp={isFollowUp}
-            hasPhotos={imageUrls.length > 0}
-            onChangeText={changeText}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-          />
+          <View style={styles.spacer} />
           <DictationButton dictation={dictation} isDisabled={submission.isPending} />
-          {isAnswering || submission.isPending ? (
-            <RoundButton
-              isPrimary
-              icon={Square}
-              iconSize={15}
-              label={t('ask.composer.stop')}
-              onPress={stopRequest}
-            />
-          ) : (
-            <RoundButton
-              isPrimary
-              icon={ArrowUp}
-              label={t('ask.composer.send')}
-              isDisabled={!isOnline || !text.trim() || photoPicker.isProcessing}
-              onPress={sendQuestion}
-            />
-          )}
+          <SendButton
+            isBusy={isAnswering || submission.isPending}
+            canSend={isOnline && text.trim() !== '' && !photoPicker.isProcessing}
+            onSend={sendQuestion}
+            onStop={stopRequest}
+          />
         </View>
       </View>
     </View>
@@ -154,5 +146,14 @@ const useStyles = createStyles((colors) => ({
     boxShadow: SHADOW.card,
   },
   activeCapsule: { borderColor: colors.primary },
-  inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  buttons: { flexDirection: 'row', pointerEvents: 'box-none' },
+  spacer: { flex: 1, pointerEvents: 'none' },
+  fade: {
+    position: 'absolute',
+    top: -SPACING.md,
+    left: 0,
+    right: 0,
+    height: SPACING.md,
+    pointerEvents: 'none',
+  },
 }));

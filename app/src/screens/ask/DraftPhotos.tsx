@@ -35,7 +35,7 @@ export function DraftPhotos({ urls, isProcessing, onRemove }: DraftPhotosProps):
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  row: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   placeholder: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

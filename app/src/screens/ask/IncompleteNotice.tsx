@@ -83,7 +83,7 @@ export function IncompleteNotice({ answer, reason, onRetry }: IncompleteNoticePr
 const styles = StyleSheet.create({
   // The button wraps to a row of its own when large text leaves the message too little width.
   notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  message: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { flexGrow: 100, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1 },
   button: { flexGrow: 1 },
 });

@@ -12,8 +12,6 @@ import { groupIntoTurns, type Turn } from '../../services/chat/turns';
 import { ChatScrollView } from './ChatScrollView';
 import { TurnView } from './TurnView';
 
-const SCROLL_BUTTON_MIN_DISTANCE = 160;
-
 interface MessageListProps {
   messages: Message[];
   anchorMessageId: string | null;
@@ -34,8 +32,7 @@ export function MessageList({
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Turn>>(null);
-  const scrollStateRef = useRef({ offset: 0, contentHeight: 0 });
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [lastVisibleIndex, setLastVisibleIndex] = useState<number | null>(null);
   const turns = useMemo(() => groupIntoTurns(messages), [messages]);
 
   const lastIndex = turns.length - 1;
@@ -49,14 +46,10 @@ export function MessageList({
   useEffect(() => {
     if (scrolledIndexRef.current === anchorIndex) return;
     scrolledIndexRef.current = anchorIndex;
+    setLastVisibleIndex(null);
     // The native view clamps the offset to its content, which includes a new turn only from the next frame on.
     requestAnimationFrame(() => listRef.current?.scrollToIndex({ index: anchorIndex, animated: true }));
   }, [anchorIndex]);
-
-  function updateScrollState(changes: { offset: number } | { contentHeight: number }): void {
-    const { offset, contentHeight } = Object.assign(scrollStateRef.current, changes);
-    setIsFarFromEnd(contentHeight - offset - viewportHeight > SCROLL_BUTTON_MIN_DISTANCE);
-  }
 
   // The key discards a recycled row's state. The last turn fills the viewport, so that it can scroll to the top.
   const renderTurn = useCallback(
@@ -81,16 +74,17 @@ export function MessageList({
         initialScrollIndex={initialIndex}
         renderItem={renderTurn}
         renderScrollComponent={renderScrollView}
-        onScroll={({ nativeEvent }) => updateScrollState({ offset: nativeEvent.contentOffset.y })}
-        onContentSizeChange={(_width, contentHeight) => updateScrollState({ contentHeight })}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setLastVisibleIndex(viewableItems.at(-1)?.index ?? null)
+        }
       />
-      {isFarFromEnd && (
+      {lastVisibleIndex !== null && lastVisibleIndex < lastIndex && (
         <IconButton
           icon={ArrowDown}
           size={18}
-          label={t('ask.scrollToEnd')}
+          label={t('ask.scrollToLatest')}
           style={styles.scrollButton}
-          onPress={() => listRef.current?.scrollToEnd()}
+          onPress={() => listRef.current?.scrollToIndex({ index: lastIndex, animated: true })}
         />
       )}
     </>
@@ -104,8 +98,8 @@ function renderScrollView(props: ScrollViewProps): ReactElement {
 const useStyles = createStyles((colors) => ({
   scrollButton: {
     position: 'absolute',
-    right: SPACING.xl,
-    bottom: SPACING.sm,
+    alignSelf: 'center',
+    bottom: SPACING.lg,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     borderColor: colors.outline,

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { TextInput, type TextInputProps } from '../../components/TextInput';
-import { SHORT_SCREEN_HEIGHT, SIZE } from '../../constants/layout';
+import { SHORT_SCREEN_HEIGHT, SIZE, SPACING } from '../../constants/layout';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { formatCount } from '../../localization/formatters';
 
 const COUNTER_MIN_LENGTH = MAX_QUESTION_LENGTH - 400;
-// The window width, at the default font size, in which the long placeholder fits on one line.
-const LONG_PLACEHOLDER_MIN_WIDTH = 370;
+const MAX_INLINE_LENGTH = 64;
+// Below this width, at the default font size, the long placeholder does not fit on one line.
+const NARROW_WINDOW_WIDTH = 370;
 
 interface QuestionInputProps extends TextInputProps {
   value: string;
@@ -18,24 +19,28 @@ interface QuestionInputProps extends TextInputProps {
   hasPhotos: boolean;
 }
 
-/** A field that grows with its text, up to a height that leaves room for the keyboard. */
+/** A field that grows with its text to the full width, and to a height that leaves room for the keyboard. */
 export function QuestionInput({ isFollowUp, hasPhotos, ...props }: QuestionInputProps): ReactNode {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+  const isInline = props.value.length <= (isNarrow ? MAX_INLINE_LENGTH / 2 : MAX_INLINE_LENGTH);
 
   function getPlaceholder(): string {
     if (hasPhotos) return t('ask.composer.photoPlaceholder');
     if (isFollowUp) return t('ask.composer.followUpPlaceholder');
-    return t(
-      width / fontScale < LONG_PLACEHOLDER_MIN_WIDTH
-        ? 'ask.composer.shortPlaceholder'
-        : 'ask.composer.placeholder',
-    );
+    return t(isNarrow ? 'ask.composer.shortPlaceholder' : 'ask.composer.placeholder');
   }
 
   // An invisible copy of the text sets the height, so that dictating and clearing resize the field as typing does.
   return (
-    <View style={[styles.container, { maxHeight: height < SHORT_SCREEN_HEIGHT ? 88 : 154 }]}>
+    <View
+      style={[
+        styles.container,
+        isInline ? styles.inline : styles.fullWidth,
+        { maxHeight: height < SHORT_SCREEN_HEIGHT ? 88 : 154 },
+      ]}
+    >
       <Text aria-hidden style={[styles.text, styles.invisible]}>
         {`${props.value || getPlaceholder()} `}
       </Text>
@@ -72,7 +77,15 @@ export function CharacterCounter({ length }: { length: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { overflow: 'hidden' },
+  // Overlaps the row of buttons that follows, between its one leading and two trailing buttons.
+  inline: {
+    marginLeft: SIZE.touchTarget,
+    marginRight: 2 * SIZE.touchTarget,
+    marginBottom: -SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+  },
+  fullWidth: { marginHorizontal: SPACING.sm },
   text: {
     lineHeight: TEXT_VARIANTS.body.lineHeight,
     paddingLeft: 6,

@@ -5,70 +5,62 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
-import { GENERAL_SOURCE } from '../../database/drafts';
+import { GENERAL_SOURCE, type SourceSelection } from '../../database/drafts';
 import { openTab, useAppNavigation } from '../../navigation/screenParams';
 import { showActionSheet, type Action } from '../../store/overlayStore';
 import type { ChatSourceState } from './useChatSource';
 
-/** The chip that chooses the chat's source, and a chip for the item that the chat is about. */
-export function SourceSelector({
-  source,
-  isItemVisible,
-}: {
-  source: ChatSourceState;
-  isItemVisible: boolean;
-}): ReactNode {
+/** The chip that names the chat's source, or the item that it is about, and opens the choices. */
+export function SourceSelector({ source }: { source: ChatSourceState }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { teams, team, item, selectSource } = source;
-  const label = team ? t('ask.source.team', { teamName: team.name }) : t('ask.source.general');
+  const { selection, teams, item, selectSource } = source;
 
-  function openSheet(): void {
-    const generalAction: Action = {
-      icon: BookOpen,
-      label: t('ask.source.general'),
-      description: t('ask.source.generalHint'),
-      isSelected: !team,
-      onPress: () => selectSource(GENERAL_SOURCE),
-    };
-    const teamActions = teams.map(({ id, name }): Action => ({
+  function createChoice(choice: SourceSelection): Pick<Action, 'isSelected' | 'onPress'> {
+    const isSelected = choice.teamId === selection.teamId && choice.sharedItemId === selection.sharedItemId;
+    return { isSelected, onPress: () => selectSource(choice) };
+  }
+
+  const generalAction: Action = {
+    ...createChoice(GENERAL_SOURCE),
+    icon: BookOpen,
+    label: t('ask.source.general'),
+    description: t('ask.source.generalHint'),
+  };
+  const actions = [generalAction];
+  for (const team of teams) {
+    actions.push({
+      ...createChoice({ teamId: team.id, sharedItemId: null }),
       icon: Users,
-      label: t('ask.source.team', { teamName: name }),
+      label: t('ask.source.team', { teamName: team.name }),
       description: t('ask.source.teamHint'),
-      isSelected: id === team?.id,
-      onPress() {
-        if (id !== team?.id) selectSource({ teamId: id, sharedItemId: null });
-      },
-    }));
-    const joinAction: Action = {
+    });
+  }
+  if (item) {
+    actions.push({
+      ...createChoice(selection),
+      icon: FileText,
+      label: t('ask.source.item', { title: item.title }),
+      description: t('ask.source.itemHint'),
+    });
+  }
+  if (teams.length === 0) {
+    actions.push({
       icon: UserPlus,
       label: t('ask.source.noTeam'),
       description: t('ask.source.noTeamHint'),
       onPress: () => openTab(navigation, 'Teams'),
-    };
-    showActionSheet({
-      title: t('ask.source.title'),
-      actions: [generalAction, ...(teams.length > 0 ? teamActions : [joinAction])],
     });
   }
 
+  const { icon, label } = actions.find((action) => action.isSelected) ?? generalAction;
   return (
-    <>
-      <Chip
-        hasMenu
-        icon={team ? Users : BookOpen}
-        label={label}
-        accessibilityLabel={t('ask.source.label', { source: label })}
-        onPress={openSheet}
-      />
-      {item && isItemVisible && (
-        <Chip
-          icon={FileText}
-          label={item.title}
-          accessibilityLabel={t('ask.source.item', { title: item.title })}
-          onPress={() => navigation.navigate('SharedItem', { itemId: item.id })}
-        />
-      )}
-    </>
+    <Chip
+      hasMenu
+      icon={icon}
+      label={label}
+      accessibilityLabel={t('ask.source.label', { source: label })}
+      onPress={() => showActionSheet({ title: t('ask.source.title'), actions })}
+    />
   );
 }

@@ -28,10 +28,10 @@ export function TypingIndicator(): ReactNode {
 
 function PulsingDot({ delayMs }: { delayMs: number }): ReactNode {
   const styles = useStyles();
-  const opacity = useSharedValue(0.3);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
   useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true)));
+    opacity.set(withDelay(delayMs, withRepeat(withTiming(0.3, { duration: PULSE_DURATION_MS }), -1, true)));
   }, [opacity, delayMs]);
   return <Animated.View style={[styles.dot, pulseStyle]} />;
 }

@@ -11,7 +11,6 @@ export interface ChatSourceState {
   /** What the next question uses: the stored selection without a team or item that is gone. */
   selection: SourceSelection;
   teams: Team[];
-  team: Team | undefined;
   item: SharedItem | undefined;
   isTeamLost: boolean;
   selectSource(selection: SourceSelection): void;
@@ -36,7 +35,6 @@ export function useChatSource(chat: { id: string; data: ChatData } | undefined):
   return {
     selection: useMemo(() => ({ teamId, sharedItemId }), [teamId, sharedItemId]),
     teams: teams ?? [],
-    team,
     item,
     isTeamLost: Boolean(chat?.data.teamId && teams && !team),
     selectSource(selection) {

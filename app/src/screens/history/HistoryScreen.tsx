@@ -22,18 +22,25 @@ import { usePagedLocalQuery } from '../../hooks/usePagedLocalQuery';
 import { formatSectionTitle } from './chatLabels';
 import { ChatRow } from './ChatRow';
 
+/** Carries the search that found it, because a row stays on screen while the next search loads. */
+interface HistoryRow {
+  chat: ChatSummary;
+  searchText: string;
+}
+
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { startNewChat } = useOpenChat();
-  const listRef = useRef<FlashListRef<ChatSummary>>(null);
+  const listRef = useRef<FlashListRef<HistoryRow>>(null);
   const [inputText, setInputText] = useState('');
   const searchText = inputText.trim();
   const { query, loadNextPage } = usePagedLocalQuery({
     key: ['chats', searchText],
     tables: ['chats', 'messages'],
-    readPage: (reader, page) => searchChats(reader, searchText, page),
+    readPage: async (reader, page) =>
+      (await searchChats(reader, searchText, page)).map((chat) => ({ chat, searchText })),
   });
-  const chats = query.data ?? [];
+  const rows = query.data ?? [];
 
   function changeSearch(text: string): void {
     setInputText(text);
@@ -41,20 +48,20 @@ export function HistoryScreen(): ReactNode {
   }
 
   /** Search results form one section, and the full list has one per period. */
-  function getSectionTitle(chat: ChatSummary | undefined): string {
-    if (!chat) return '';
-    if (!searchText) return formatSectionTitle(chat.updatedAt);
-    return t(query.hasNextPage ? 'history.partialChatCount' : 'history.chatCount', { count: chats.length });
+  function getSectionTitle(row: HistoryRow | undefined): string {
+    if (!row) return '';
+    if (!row.searchText) return formatSectionTitle(row.chat.updatedAt);
+    return t(query.hasNextPage ? 'history.partialChatCount' : 'history.chatCount', { count: rows.length });
   }
 
-  function renderChat({ item: chat, index }: { item: ChatSummary; index: number }): ReactElement {
-    const sectionTitle = getSectionTitle(chat);
-    const isFirst = sectionTitle !== getSectionTitle(chats[index - 1]);
+  function renderRow({ item: row, index }: { item: HistoryRow; index: number }): ReactElement {
+    const sectionTitle = getSectionTitle(row);
+    const isFirst = sectionTitle !== getSectionTitle(rows[index - 1]);
     return (
       <>
         {isFirst && <SectionHeader title={sectionTitle} />}
-        <CardSegment isFirst={isFirst} isLast={sectionTitle !== getSectionTitle(chats[index + 1])}>
-          <ChatRow chat={chat} searchText={searchText} />
+        <CardSegment isFirst={isFirst} isLast={sectionTitle !== getSectionTitle(rows[index + 1])}>
+          <ChatRow {...row} />
         </CardSegment>
       </>
     );
@@ -64,9 +71,9 @@ export function HistoryScreen(): ReactNode {
     return (
       <FlashList
         ref={listRef}
-        data={chats}
-        keyExtractor={(chat) => chat.id}
-        renderItem={renderChat}
+        data={rows}
+        keyExtractor={(row) => row.chat.id}
+        renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -103,7 +110,7 @@ export function HistoryScreen(): ReactNode {
         style={styles.search}
         onChangeText={changeSearch}
       />
-      <QueryView query={query}>{chats.length > 0 ? renderList : renderEmptyState}</QueryView>
+      <QueryView query={query}>{rows.length > 0 ? renderList : renderEmptyState}</QueryView>
     </Screen>
   );
 }
