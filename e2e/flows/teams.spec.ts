@@ -65,3 +65,18 @@ test('a member searches all kinds of items offline', async ({ page, backend, lau
   await expect(page.getByRole('button', { name: 'ECMO cart' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Heparin dosing' })).toHaveCount(0);
 });
+
+test('an admin revokes an invite', async ({ page, backend, launchApp }) => {
+  const team = await createTeam(backend, 'Northside ECMO');
+  await team.admin.sendRequest('POST', `${team.path}/invites`);
+  await launchApp(team.admin);
+  await openTeam(page, team.name);
+
+  await chooseFromTeamMenu(page, 'Invites');
+  await tapButton(page, /25 uses left/);
+  await chooseFromSheet(page, 'Revoke');
+  await answerDialog(page, 'Revoke');
+
+  await expect(page.getByText('No open invites')).toBeVisible();
+  expect(await team.admin.sendRequest('GET', `${team.path}/invites`)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { deleteCachedTeam, markTeamRefreshed, saveTeam } from '../../database/teams';
 import { buildTeam } from '../../services/teams/testing/teamData';
 import { openTestPhone } from '../../testing/testPhone';
@@ -16,7 +16,7 @@ async function renderTeam({ role = 'admin', isOnline = false, isDownloaded = tru
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 describe('TeamScreen', () => {
@@ -65,6 +65,29 @@ describe('TeamScreen', () => {
 
     expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
     expect(sendRequest).not.toHaveBeenCalled();
+  });
+
+  it('shows the new name after a rename', async () => {
+    const { team, sendRequest } = await renderTeam({ isOnline: true });
+    sendRequest.mockImplementationOnce(async (_schema, { data }) => ({ ...team, ...data }));
+
+    await pressButton('More actions');
+    await pressButton('Rename team');
+    fireEvent.changeText(screen.getByDisplayValue(team.name), 'Northside ECMO');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Northside ECMO')).toBeOnTheScreen();
+  });
+
+  it('closes after the team is deleted', async () => {
+    const { navigation, sendRequest } = await renderTeam({ isOnline: true });
+    sendRequest.mockResolvedValueOnce('');
+
+    await pressButton('More actions');
+    await pressButton('Delete team');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Previous'));
   });
 
   it('explains that the user is no longer in the team', async () => {
