@@ -27,15 +27,18 @@ export async function importCases(
   { createId, onProgress }: ImportOptions,
 ): Promise<number> {
   const newCases = await findNewCases(transaction, cases);
+  // Ids in ascending order pass through each id index once, instead of rewriting its pages in every batch.
+  const ids = newCases.map(() => createId()).sort();
   // Ascending createdAt values keep the cases of one date in the file's order.
   const firstCreationTime = transaction.startTime - newCases.length;
-  for (let offset = 0; offset < newCases.length; offset += IMPORT_BATCH_SIZE) {
-    const records = newCases.slice(offset, offset + IMPORT_BATCH_SIZE).map((fields, index) => ({
-      id: createId(),
-      data: { ...fields, createdAt: new Date(firstCreationTime + offset + index).toISOString() },
-    }));
-    await saveRecords(transaction, 'case', records);
-    onProgress?.((offset + records.length) / newCases.length);
+  const records = newCases.map((fields, index) => ({
+    id: ids[index] as string,
+    data: { ...fields, createdAt: new Date(firstCreationTime + index).toISOString() },
+  }));
+  for (let offset = 0; offset < records.length; offset += IMPORT_BATCH_SIZE) {
+    const batch = records.slice(offset, offset + IMPORT_BATCH_SIZE);
+    await saveRecords(transaction, 'case', batch);
+    onProgress?.((offset + batch.length) / records.length);
   }
-  return newCases.length;
+  return records.length;
 }

@@ -1,7 +1,7 @@
 import type { CaseFileErrorCode, ColumnUnit, DateOrder, RowErrorCode } from '@primed/domain';
 
 const SAVE_AS_CSV =
-  'In Excel, choose File › Save As › CSV UTF-8. In Numbers or Google Sheets, export it as CSV.';
+  'In Excel, choose File › Save As › CSV UTF‑8. In Numbers or Google Sheets, export it as CSV.';
 
 export const caseImport = {
   title: 'Import cases',
@@ -36,7 +36,7 @@ export const caseImport = {
       title: 'This file isn’t UTF-8 text',
       hint: `Characters such as ° and ü would be garbled. ${SAVE_AS_CSV}`,
     },
-    workbook: { title: 'This is a workbook, not a CSV file', hint: SAVE_AS_CSV },
+    workbook: { title: 'This is a workbook', hint: `Primed needs a CSV file. ${SAVE_AS_CSV}` },
     empty: {
       title: 'This file has no cases',
       hint: 'Open the sheet that holds your cases and save that one as CSV.',

@@ -57,7 +57,7 @@ export const certification = {
   endsOn: 'ends {{date}}',
   endedOn: 'ended {{date}}',
   currentPeriod: 'Current period',
-  filingPrompt: 'The year that ended {{endDate}} must be filed by {{deadline}}.',
+  filingPrompt: 'File by {{deadline}} for the certification year that ended {{endDate}}.',
   filingPromptAction: 'View that year',
   deadline: {
     endsOn: 'Period ends {{date}}',

@@ -18,6 +18,7 @@ import { PreviewStep } from './PreviewStep';
 import { QuestionsStep } from './QuestionsStep';
 import { StageProgress } from './StageProgress';
 import { useImportDraft } from './useImportDraft';
+import { waitForPaint } from './waitForPaint';
 
 export function CaseImportScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,10 +26,12 @@ export function CaseImportScreen(): ReactNode {
   const { draft, fileError, isBusy, setDraft, pickFile, confirmDraft } = useImportDraft();
   const [writtenFraction, setWrittenFraction] = useState(0);
   const importMutation = useMutation({
-    mutationFn: (cases: CaseFields[]) =>
-      database.runTransaction((transaction) =>
+    async mutationFn(cases: CaseFields[]) {
+      await waitForPaint();
+      return database.runTransaction((transaction) =>
         importCases(transaction, cases, { createId: randomUUID, onProgress: setWrittenFraction }),
-      ),
+      );
+    },
     onMutate: () => setWrittenFraction(0),
     onSuccess: playSuccessHaptic,
     meta: { isErrorShownInline: true },

@@ -5,6 +5,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useAccount } from '../../store/AuthContext';
 import { confirmStep, type ImportDraft } from './importDraft';
 import { readPickedFile, type FileError } from './readPickedFile';
+import { waitForPaint } from './waitForPaint';
 
 interface ImportDraftState {
   /** Null until a readable file is picked. */
@@ -14,11 +15,6 @@ interface ImportDraftState {
   setDraft(draft: ImportDraft | null): void;
   pickFile(): void;
   confirmDraft(draft: ImportDraft): void;
-}
-
-/** Lets the busy state reach the screen before parsing blocks the JavaScript thread. */
-function waitForPaint(): Promise<unknown> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
 export function useImportDraft(): ImportDraftState {

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
 import type { GoalStatus } from '../../database/certificationCases';
 import { joinDetails, toLocalDate } from '../../localization/formatters';
 import { ProgressRing } from './ProgressRing';
 import { formatPeriodBoundary, formatRemainingCases } from './progressText';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 /** The ring, with the goal's name and what remains beside it. */
 export function ProgressSummary({
@@ -19,21 +22,24 @@ export function ProgressSummary({
   const { t } = useTranslation();
   const { goal, period, progress } = status;
   const { counted, target } = progress;
+  const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   const today = toLocalDate();
   return (
     <View style={styles.summary}>
-      <ProgressRing counted={counted} target={target} />
-      <View style={styles.texts}>
-        <Text variant="overline" color="textSecondary">
-          {t(`certification.goals.${goal.kind}.name`)}
-        </Text>
-        <Text variant="title">{formatRemainingCases(progress, period, today)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails([
-            t('certification.countOfTarget', { counted, target }),
-            period && formatPeriodBoundary(period, today),
-          ])}
-        </Text>
+      <View style={[styles.content, hasLargeText && styles.stackedContent]}>
+        <ProgressRing counted={counted} target={target} />
+        <View style={styles.texts}>
+          <Text variant="overline" color="textSecondary">
+            {t(`certification.goals.${goal.kind}.name`)}
+          </Text>
+          <Text variant="title">{formatRemainingCases(progress, period, today)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([
+              t('certification.countOfTarget', { counted, target }),
+              period && formatPeriodBoundary(period, today).replaceAll(' ', NO_BREAK_SPACE),
+            ])}
+          </Text>
+        </View>
       </View>
       {trailing}
     </View>
@@ -42,5 +48,7 @@ export function ProgressSummary({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, gap: 3, marginLeft: SPACING.lg },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  stackedContent: { flexDirection: 'column', alignItems: 'stretch' },
+  texts: { flexShrink: 1, gap: 3 },
 });

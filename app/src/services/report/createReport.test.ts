@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { openLocalDatabase } from '../../database/localDatabase';
 import { initializeProfile } from '../../database/profile';
-import { saveRecords } from '../../database/records';
-import { openNodeConnection } from '../../testing/nodeStorage';
-import { buildData } from '../../testing/recordData';
+import { openCaseDatabase } from '../../screens/logbook/testing/caseDatabase';
 import { createReport } from './createReport';
 import { readReportContent } from './reportContent';
 
@@ -14,17 +10,10 @@ const ABCP_YEAR = { startDate: '2025-07-01', endDate: '2026-06-30' };
 const ABCP_PROFILE = { certificationGoal: { kind: 'abcpRecertification' } };
 
 async function createReportHtml({ cases = [{}], range = ALL_DATES, profile = {} }) {
-  const database = await openLocalDatabase(openNodeConnection(':memory:'));
+  const { database } = await openCaseDatabase(cases.map((fields) => ({ date: '2026-03-15', ...fields })));
   onTestFinished(() => database.close());
   const user = { displayName: 'Test Perfusionist', credential: null, certificationGoal: null, ...profile };
-  const records = cases.map((fields) => ({
-    id: randomUUID(),
-    data: buildData('case', { date: '2026-03-15', ...fields }),
-  }));
-  await database.runTransaction(async (transaction) => {
-    await initializeProfile(transaction, user);
-    await saveRecords(transaction, 'case', records);
-  });
+  await database.runTransaction((transaction) => initializeProfile(transaction, user));
   return createReport(await readReportContent(database, range, TODAY), 'letter').html;
 }
 

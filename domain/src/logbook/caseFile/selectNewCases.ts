@@ -12,7 +12,10 @@ export function selectNewCases(importedCases: CaseFields[], existingCases: CaseF
   for (const key of existingCases.map(getCaseKey))
     unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) + 1);
 
+  const existingDates = new Set(existingCases.map(({ date }) => date));
   return importedCases.filter((fields) => {
+    // Most files hold earlier years, whose cases need no key.
+    if (!existingDates.has(fields.date)) return true;
     const key = getCaseKey(fields);
     const unmatchedCount = unmatchedCounts.get(key) ?? 0;
     if (unmatchedCount > 0) unmatchedCounts.set(key, unmatchedCount - 1);
