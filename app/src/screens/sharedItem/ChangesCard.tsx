@@ -33,5 +33,5 @@ export function ChangesCard({ title, previous, current, onOpenHistory }: Changes
 const styles = StyleSheet.create({
   card: { gap: 6, padding: 14 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  title: { flex: 1, letterSpacing: 0 },
 });

@@ -12,7 +12,6 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
 import { SPACING } from '../../constants/layout';
-import { joinDetails } from '../../localization/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { fetchVersions } from '../../services/sharedItems/itemVersions';
 import { HistoryQuery } from './HistoryQuery';
@@ -73,7 +72,10 @@ function VersionRow({ summary, isCurrent, onPress }: VersionRowProps): ReactNode
         )
       }
       title={t('sharedItem.version', { version })}
-      subtitle={joinDetails([formatDateAndTime(updatedAt), formatAuthor(updatedByName)])}
+      subtitle={t('sharedItem.history.details', {
+        author: formatAuthor(updatedByName),
+        time: formatDateAndTime(updatedAt),
+      })}
       subtitleLineCount={3}
       trailing={isCurrent ? <Badge tone="accent" label={t('sharedItem.history.current')} /> : undefined}
       onPress={onPress}

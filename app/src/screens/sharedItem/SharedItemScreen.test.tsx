@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { findItemEdit } from '../../database/itemEdits';
 import { findLastReadContent } from '../../database/itemReads';
@@ -26,7 +26,10 @@ async function renderItem(role, arrangeDatabase = async (_database) => {}) {
 }
 
 async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(buttons.at(-1));
+  });
 }
 
 describe('SharedItemScreen', () => {

@@ -73,21 +73,21 @@ export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps)
     else save.mutate({ teamId, itemId, unusedId, form: values }, { onSuccess: handleSaved });
   }
 
-  const saveButton = (
-    <Button
-      label={t('common.save')}
-      isCompact={formatting.activeField !== null}
-      isDisabled={picker.isProcessing}
-      isLoading={save.isPending || save.isSuccess}
-      onPress={form.handleSubmit(saveValues, () => setMode('write'))}
-    />
-  );
+  const saveProps = {
+    label: t('common.save'),
+    isDisabled: picker.isProcessing,
+    isLoading: save.isPending || save.isSuccess,
+    onPress: form.handleSubmit(saveValues, () => setMode('write')),
+  };
   const footer = formatting.activeField ? (
-    <MarkdownToolbar control={form.control} name={formatting.activeField} formatting={formatting}>
-      {saveButton}
-    </MarkdownToolbar>
+    <MarkdownToolbar
+      control={form.control}
+      name={formatting.activeField}
+      formatting={formatting}
+      saveProps={saveProps}
+    />
   ) : (
-    saveButton
+    <Button {...saveProps} />
   );
   return (
     <FormLayout footer={footer}>

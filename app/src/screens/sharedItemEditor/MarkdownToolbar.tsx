@@ -4,14 +4,15 @@ import Italic from 'lucide-react-native/icons/italic';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { RADIUS, SPACING } from '../../constants/layout';
+import { RADIUS, SIZE, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 import { playSelectionHaptic } from '../../services/haptics';
 import { hasInlineFormat, insertLink, toggleInlineFormat } from '../../services/sharedItems/inlineFormats';
@@ -35,11 +36,10 @@ interface MarkdownToolbarProps {
   control: Control<ItemForm>;
   name: MarkdownFieldName;
   formatting: TextFormatting;
-  /** The button at the right end. */
-  children: ReactNode;
+  saveProps: ComponentProps<typeof Button>;
 }
 
-export function MarkdownToolbar({ control, name, formatting, children }: MarkdownToolbarProps): ReactNode {
+export function MarkdownToolbar({ control, name, formatting, saveProps }: MarkdownToolbarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const state = { text: useWatch({ control, name }), selection: formatting.selection };
@@ -69,7 +69,13 @@ export function MarkdownToolbar({ control, name, formatting, children }: Markdow
 
   return (
     <View role="toolbar" aria-label={t('notes.toolbar.label')} style={styles.toolbar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
+      <ScrollView
+        contentContainerStyle={styles.buttons}
+        alwaysBounceHorizontal={false}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+      >
         {toggles.map(({ format, isActive, getToggledState }) => (
           <Touchable
             key={format}
@@ -92,14 +98,17 @@ export function MarkdownToolbar({ control, name, formatting, children }: Markdow
           label={t('notes.link.add')}
           onPress={promptLink}
         />
+        <Button {...saveProps} isCompact variant="text" style={styles.save} />
       </ScrollView>
-      {children}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  toolbar: { flexDirection: 'row', alignItems: 'center', margin: -SPACING.sm },
+  // Extends into the footer's padding, so that seven touch targets fit in 320 points.
+  toolbar: { marginHorizontal: -10, marginVertical: -SPACING.sm },
+  buttons: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-around' },
+  save: { minWidth: SIZE.touchTarget, paddingHorizontal: 0 },
   toggle: { padding: SPACING.md, borderRadius: RADIUS.input },
   activeToggle: { backgroundColor: colors.accentContainer },
 }));

@@ -34,7 +34,9 @@ function typeText(label, text) {
 }
 
 function pressControl(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+  return act(async () => {
+    fireEvent.press(screen.getByLabelText(label));
+  });
 }
 
 describe('SharedItemEditorScreen', () => {
