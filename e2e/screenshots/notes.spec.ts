@@ -39,6 +39,7 @@ test('notes list and folders', async ({ page, backend, launchApp }) => {
   await openNotesTab({ page, backend, launchApp }, seedNotes);
   await page.getByText('Surgeon preferences').waitFor();
   await captureScreen(page, 'notes-list');
+  await tapButton(page, 'Collapse ECMO');
   await swipeLeft(page.getByRole('button', { name: /^Surgeon preferences/ }));
   await captureScreen(page, 'notes-swipe');
   await tapButton(page, 'Move');
@@ -78,6 +79,7 @@ test('note editor', async ({ page, backend, launchApp }) => {
   await getNoteBody(page).getByRole('link').click();
   await captureScreen(page, 'notes-editor-checklist');
   await page.getByRole('switch', { name: 'Link' }).click();
+  await page.getByRole('dialog').getByText('https://amsect.org').waitFor();
   await captureScreen(page, 'notes-editor-link');
   await setDiskFull(page, true);
   await chooseFromSheet(page, 'Remove link');

@@ -22,7 +22,11 @@ function runWrite(write, input) {
 
 describe('listNotes', () => {
   beforeEach(async () => {
-    await runWrite(saveNote, { id: 'older', title: 'Setup ﬂow', html: '<p>300</p><p>400</p>' });
+    await runWrite(saveNote, {
+      id: 'older',
+      title: 'Setup ﬂow',
+      html: '<h2>Valves</h2><p>Vent on.</p><p>Clamp</p>',
+    });
     await runWrite(saveNote, { id: 'nested', folderId: 'ecmo' });
     await runWrite(saveNote, { id: 'newer' });
   });
@@ -43,7 +47,9 @@ describe('listNotes', () => {
   });
 
   it('previews the body without the title', async () => {
-    expect(await listNotes(database, null, { limit: 1, offset: 1 })).toMatchObject([{ snippet: '300 400' }]);
+    expect(await listNotes(database, null, { limit: 1, offset: 1 })).toMatchObject([
+      { snippet: 'Valves · Vent on. Clamp' },
+    ]);
   });
 });
 

@@ -5,6 +5,9 @@ import type { SyncStatus } from './records';
 
 const PREVIEW_TEXT_LENGTH = MAX_NOTE_TITLE_LENGTH + 300;
 
+// Headings and list items would otherwise run together in a one-line snippet.
+const UNPUNCTUATED_LINE_END = /([^\s.,:;!?]) ?\n/g;
+
 const SUMMARY_COLUMNS = `id, updated_at AS updatedAt, metadata,
   (SELECT status FROM sync_states WHERE sync_states.id = notes.id) AS syncStatus`;
 
@@ -53,6 +56,9 @@ export async function searchNotes(reader: Reader, searchText: string, page: Page
 
 function createSummary({ metadata, text, ...columns }: SummaryRow, searchText: string): NoteSummary {
   const note: Omit<NoteData, 'html'> = JSON.parse(metadata);
-  const bodyText = text.slice(normalizeSearchText(note.title).length);
+  const bodyText = text
+    .slice(normalizeSearchText(note.title).length)
+    .trim()
+    .replace(UNPUNCTUATED_LINE_END, '$1 · ');
   return { ...note, ...columns, snippet: createSnippet(bodyText, searchText) };
 }

@@ -25,7 +25,7 @@ describe('resolveFolderTree', () => {
     ['nests three levels', { a: null, b: 'a', c: 'b' }, ['a', 'a/b', 'a/b/c']],
     ['makes a folder with a missing parent a root', { b: 'deleted', c: 'b' }, ['b', 'b/c']],
     ['makes each folder of a cycle a root', { a: 'b', b: 'a', c: 'b' }, ['a', 'b', 'b/c']],
-    ['makes its own parent a root', { a: 'a' }, ['a']],
+    ['makes a folder that is its own parent a root', { a: 'a' }, ['a']],
     [
       'makes a fourth level a root',
       { a: null, b: 'a', c: 'b', d: 'c', e: 'd' },

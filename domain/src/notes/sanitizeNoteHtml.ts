@@ -45,6 +45,14 @@ export function sanitizeNoteHtml(html: string): string {
   return root.content;
 }
 
+/** Like `sanitizeNoteHtml`, but makes a table a closed slice, so no cell joins the text around the caret. */
+export function sanitizePastedHtml(html: string): string {
+  const sanitizedHtml = sanitizeNoteHtml(html);
+  return /<t[dh][\s>]/i.test(html)
+    ? `<div data-pm-slice="0 0 []">${wrapBlock(sanitizedHtml)}</div>`
+    : sanitizedHtml;
+}
+
 function sanitizeElement(element: ParsedElement): string {
   const { attributes, content } = element;
   const tagName = getEffectiveTagName(element);

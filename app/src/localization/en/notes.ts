@@ -11,9 +11,9 @@ export const notes = {
   uploadProgress: 'Uploading… {{percent}}%',
   empty: {
     title: 'No notes yet',
-    hint: 'Keep setups, study notes and manuals here.',
+    hint: 'Keep setups and manuals at hand.',
     nestedTitle: 'Everything is in a folder',
-    folderHint: 'Write a note here, or add a PDF or photo.',
+    folderHint: 'Add a note, PDF or photo here.',
     action: 'Write a note',
   },
   create: {

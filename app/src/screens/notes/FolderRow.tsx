@@ -20,6 +20,8 @@ const INDENT_WIDTH = 22;
 interface FolderRowProps {
   node: FolderNode;
   indentLevel: number;
+  /** Leaves the width of a toggle free, which aligns a folder without children with the other rows. */
+  reservesToggleSpace: boolean;
   isExpanded: boolean;
   onToggle(): void;
   onShowActions(): void;
@@ -28,6 +30,7 @@ interface FolderRowProps {
 export function FolderRow({
   node,
   indentLevel,
+  reservesToggleSpace,
   isExpanded,
   onToggle,
   onShowActions,
@@ -55,7 +58,7 @@ export function FolderRow({
       )}
       <Touchable
         aria-label={t('notes.folder.label', { name, count: noteCount })}
-        style={[styles.folder, !hasChildren && styles.leaf]}
+        style={[styles.folder, !hasChildren && (reservesToggleSpace ? styles.alignedLeaf : styles.leaf)]}
         onPress={openFolder}
         onLongPress={onShowActions}
       >
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.input,
     paddingVertical: SPACING.sm,
   },
-  leaf: { paddingLeft: SIZE.touchTarget },
+  leaf: { paddingLeft: SPACING.lg },
+  alignedLeaf: { paddingLeft: SIZE.touchTarget },
   name: { flex: 1 },
 });

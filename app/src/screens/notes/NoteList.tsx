@@ -8,7 +8,7 @@ import {
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
@@ -58,6 +58,7 @@ export function NoteList({
   }, [searchText]);
 
   const nodes = searchText ? [] : flattenFolders(folder?.children ?? tree.roots, isExpanded);
+  const hasNestedFolders = nodes.some((node) => node.children.length > 0);
   // `notes` and `tree` are read separately, so one of them can briefly be older than the other.
   const visibleNotes = searchText
     ? notes
@@ -76,6 +77,7 @@ export function NoteList({
       <FolderRow
         node={node}
         indentLevel={node.depth - getChildPosition(folder).depth}
+        reservesToggleSpace={hasNestedFolders}
         isExpanded={isExpanded(node)}
         onToggle={() => setExpanded(node, !isExpanded(node))}
         onShowActions={() => showFolderActions(tree, node)}
@@ -112,11 +114,11 @@ export function NoteList({
       // The default scroll anchor would hide a note that is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListFooterComponent={notes.length === 0 ? emptyState : null}
       ListFooterComponentStyle={styles.emptyState}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReached={onEndReached}
     />
   );

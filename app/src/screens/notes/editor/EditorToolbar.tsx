@@ -31,6 +31,22 @@ export function EditorToolbar({ editor }: { editor: EditorBridge }): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.xs;
   const state = useBridgeState(editor);
   const headingLevel = state.headingLevel as HeadingLevel | undefined;
+  const { toggleBold, toggleItalic, toggleBulletList, toggleOrderedList, toggleTaskList } = editor;
+  const toggleHeading = (): void => editor.toggleHeading(headingLevel ?? DEFAULT_HEADING_LEVEL);
+  const toggles: FormatToggleProps[] = [
+    { icon: Bold, label: t('bold'), isActive: state.isBoldActive, onPress: toggleBold },
+    { icon: Italic, label: t('italic'), isActive: state.isItalicActive, onPress: toggleItalic },
+    { icon: Heading, label: t('heading'), isActive: headingLevel !== undefined, onPress: toggleHeading },
+    { icon: List, label: t('bulletList'), isActive: state.isBulletListActive, onPress: toggleBulletList },
+    {
+      icon: ListOrdered,
+      label: t('orderedList'),
+      isActive: state.isOrderedListActive,
+      onPress: toggleOrderedList,
+    },
+    { icon: ListChecks, label: t('taskList'), isActive: state.isTaskListActive, onPress: toggleTaskList },
+    { icon: Link, label: t('link'), isActive: state.isLinkActive, onPress: () => showLinkActions(editor) },
+  ];
 
   return (
     <View role="toolbar" aria-label={t('label')} style={[styles.toolbar, { paddingBottom }]}>
@@ -41,48 +57,9 @@ export function EditorToolbar({ editor }: { editor: EditorBridge }): ReactNode {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.formats}
       >
-        <FormatToggle
-          icon={Bold}
-          label={t('bold')}
-          isActive={state.isBoldActive}
-          onPress={editor.toggleBold}
-        />
-        <FormatToggle
-          icon={Italic}
-          label={t('italic')}
-          isActive={state.isItalicActive}
-          onPress={editor.toggleItalic}
-        />
-        <FormatToggle
-          icon={Heading}
-          label={t('heading')}
-          isActive={headingLevel !== undefined}
-          onPress={() => editor.toggleHeading(headingLevel ?? DEFAULT_HEADING_LEVEL)}
-        />
-        <FormatToggle
-          icon={List}
-          label={t('bulletList')}
-          isActive={state.isBulletListActive}
-          onPress={editor.toggleBulletList}
-        />
-        <FormatToggle
-          icon={ListOrdered}
-          label={t('orderedList')}
-          isActive={state.isOrderedListActive}
-          onPress={editor.toggleOrderedList}
-        />
-        <FormatToggle
-          icon={ListChecks}
-          label={t('taskList')}
-          isActive={state.isTaskListActive}
-          onPress={editor.toggleTaskList}
-        />
-        <FormatToggle
-          icon={Link}
-          label={t('link')}
-          isActive={state.isLinkActive}
-          onPress={() => showLinkActions(editor)}
-        />
+        {toggles.map((toggle) => (
+          <FormatToggle key={toggle.label} {...toggle} />
+        ))}
       </ScrollView>
       {state.canRedo && (
         <IconButton icon={Redo2} size={20} color="textSecondary" label={t('redo')} onPress={editor.redo} />
@@ -134,7 +111,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  formats: { flexGrow: 1, justifyContent: 'space-around' },
+  // On a narrow phone this gap cuts the last visible icon, which shows that the row scrolls.
+  formats: { flexGrow: 1, gap: 3, justifyContent: 'space-around' },
   toggle: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,

@@ -6,11 +6,12 @@ import { useStore } from 'zustand';
 import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
 import { SHORT_SCREEN_HEIGHT, SIZE, SPACING } from '../../../constants/layout';
-import { MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS } from '../../../constants/typography';
+import { MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../../constants/typography';
 import type { NoteSession } from '../../../services/notes/noteSession';
 
-const MAX_LINE_COUNT = 3;
-const MAX_LARGE_TITLE_LENGTH = 44;
+const MAX_LINE_COUNT = 4;
+const MAX_LARGE_TITLE_LENGTH = 40;
+const MAX_MEDIUM_TITLE_LENGTH = 60;
 
 interface NoteTitleInputProps {
   session: NoteSession;
@@ -23,7 +24,7 @@ export function NoteTitleInput({ session, isCompact, onSubmit }: NoteTitleInputP
   const { t } = useTranslation();
   const title = useStore(session.store, (state) => state.draft.title);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const variant = isShortScreen || title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'screenTitle';
+  const variant = selectVariant(title.length, isShortScreen);
   return (
     <View>
       {/* This invisible copy limits the height of the input to a number of lines, at any font scale. */}
@@ -52,6 +53,11 @@ export function NoteTitleInput({ session, isCompact, onSubmit }: NoteTitleInputP
       />
     </View>
   );
+}
+
+function selectVariant(titleLength: number, isShortScreen: boolean): TextVariant {
+  if (titleLength > MAX_MEDIUM_TITLE_LENGTH) return 'title';
+  return isShortScreen || titleLength > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'screenTitle';
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,7 @@ import {
   TaskListBridge,
   UnderlineBridge,
 } from '@10play/tentap-editor';
-import { sanitizeNoteHtml } from '@primed/domain';
+import { sanitizePastedHtml } from '@primed/domain';
 import { t } from '../../../localization/i18n';
 import { buildInsertionScript, type EditorPageMessage } from '../../../services/notes/editorPage';
 
@@ -43,7 +43,7 @@ export function createEditorExtensions({ onLoad, onEdit }: EditorPageListeners):
     onEditorMessage({ type, payload }, editor) {
       if (type === 'note-ready') onLoad();
       if (type === 'note-edited') onEdit(payload);
-      if (type === 'note-pasted') editor.injectJS(buildInsertionScript(sanitizeNoteHtml(payload)));
+      if (type === 'note-pasted') editor.injectJS(buildInsertionScript(sanitizePastedHtml(payload)));
       return false;
     },
   });
@@ -58,7 +58,7 @@ export function createEditorExtensions({ onLoad, onEdit }: EditorPageListeners):
     ListItemBridge,
     HardBreakBridge,
     HistoryBridge,
-    LinkBridge.extendExtension({ inclusive: false }),
+    LinkBridge.configureExtension({ defaultProtocol: 'https' }).extendExtension({ inclusive: false }),
     PlaceholderBridge.configureExtension({ placeholder: t('notes.editor.placeholder') }),
     pageBridge,
   ];

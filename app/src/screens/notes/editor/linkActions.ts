@@ -45,7 +45,8 @@ function promptLink(editor: EditorBridge): void {
     async onSubmit(address) {
       const url = normalizeLinkUrl(address);
       if (hasSelection || activeLink) return editor.setLink(url);
-      editor.injectJS(buildInsertionScript(`<a href="${escapeHtml(url)}">${escapeHtml(address)}</a>`));
+      // The text is the whole URL, because the editor would relink a bare domain with http.
+      editor.injectJS(buildInsertionScript(`<a href="${escapeHtml(url)}">${escapeHtml(url)}</a>`));
       editor.focus(null);
     },
   });

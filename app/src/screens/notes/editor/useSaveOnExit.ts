@@ -40,7 +40,7 @@ export function useSaveOnExit(session: NoteSession, editorRef: RefObject<EditorB
   usePreventRemove(true, async ({ data }) => {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    // Blurring commits the text that the keyboard is still composing.
+    // The navigator dismisses the keyboard only for native text inputs.
     editorRef.current?.blur();
     await waitForPendingEdits(editorRef.current);
     if ((await session.finishEditing()) || (await confirmDiscard())) navigation.dispatch(data.action);
