@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollViewProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
