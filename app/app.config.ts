@@ -17,6 +17,8 @@ const config: ExpoConfig = {
     infoPlist: {
       // Replaces the default, which allows cleartext HTTP to any host. The dev API is on the local network.
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription:
+        'Primed connects to its server when that server is on your local network.',
     },
   },
   android: {
@@ -27,7 +29,11 @@ const config: ExpoConfig = {
       monochromeImage: './src/assets/adaptiveIconForeground.png',
       backgroundImage: './src/assets/adaptiveIconBackground.png',
     },
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.WAKE_LOCK',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -62,6 +68,8 @@ const config: ExpoConfig = {
           'Primed turns your dictation into text on this phone. Audio never leaves it.',
       },
     ],
+    // Below Android 10, the camera would need the blocked WRITE_EXTERNAL_STORAGE.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     'expo-sqlite',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

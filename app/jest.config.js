@@ -7,7 +7,9 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   '@10play',
   'marked',
-  'github-slugger',
+  'htmlparser2',
+  'dom',
+  'entities',
   'stemmer',
   'uuid',
 ];

@@ -1,3 +1,4 @@
+import './preview.css';
 import { App } from '@primed/app/src/App';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

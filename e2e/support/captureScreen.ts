@@ -4,7 +4,12 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { REPOSITORY_DIRECTORY } from '@primed/dev/environment';
 import { expect } from './fixtures';
 
-const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'output/screenshots');
+// Browsers have no system font size, so TEXT_SCALE=1.3 approximates a larger one.
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
+const OUTPUT_DIRECTORY = join(
+  REPOSITORY_DIRECTORY,
+  TEXT_SCALE === 1 ? 'output/screenshots' : 'output/screenshots-large-text',
+);
 
 // A spinner never settles, so the wait for two equal frames is bounded.
 const MAX_FRAME_COUNT = 8;
@@ -14,11 +19,23 @@ export async function captureScreen(page, name) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
+    if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
     const fileName = `${name}.${page.viewportSize().width}.${colorScheme}.png`;
     await writeFile(join(OUTPUT_DIRECTORY, fileName), await captureSettledFrame(page));
     expect.soft(await listSeriousViolations(page), fileName).toEqual([]);
   }
   await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Runs in the page. Multiplies each font size and line height that it has not yet scaled. */
+function scaleText(scale) {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  for (const { style } of [...rules, ...document.querySelectorAll('[style]')]) {
+    for (const property of ['font-size', 'line-height']) {
+      const value = style?.getPropertyValue(property);
+      if (value?.endsWith('px')) style.setProperty(property, `calc(${value} * ${scale})`);
+    }
+  }
 }
 
 async function captureSettledFrame(page) {

@@ -59,11 +59,14 @@ const useStyles = createStyles((colors) => ({
   segment: {
     backgroundColor: colors.surface,
     borderColor: colors.outline,
+    // Stands in for the last segment's border: the list ignores a height change of one point, leaving a gap.
+    paddingBottom: 1,
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },
   firstSegment: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastSegment: {
+    paddingBottom: 0,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

@@ -44,7 +44,7 @@ export function CheckboxRow({ label, description, isChecked, onChange }: Checkbo
         <Checkbox
           value={isChecked}
           color={color}
-          style={isChecked ? styles.checkedCheckbox : styles.checkbox}
+          style={[styles.checkMark, !isChecked && styles.invisible]}
         />
       </View>
       <View style={styles.texts}>
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  checkbox: { width: BOX_SIZE, height: BOX_SIZE },
-  checkedCheckbox: { width: 20, height: 20 },
+  checkMark: { width: 20, height: 20 },
+  invisible: { opacity: 0 },
   texts: { flex: 1 },
 });

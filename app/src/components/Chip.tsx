@@ -34,10 +34,11 @@ export function Chip({
   hasMenu,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isToggle = isSelected !== undefined && !hasMenu;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? isSelected : undefined}
       aria-label={accessibilityLabel}
       style={styles.target}
       onPress={() => {

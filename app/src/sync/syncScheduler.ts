@@ -17,7 +17,7 @@ export interface SyncActivity {
 
 export interface SyncScheduler {
   activity: StoreApi<SyncActivity>;
-  /** Resolves when every task has completed a run that started after this call. Failures go to `activity`. */
+  /** Resolves when every foreground task has completed a run that started after this call. Failures go to `activity`. */
   syncNow(): Promise<void>;
 }
 
@@ -45,7 +45,8 @@ export function createSyncScheduler(
   return {
     activity,
     async syncNow() {
-      await Promise.all(schedulers.map((scheduler) => scheduler.syncNow()));
+      const runs = schedulers.map((scheduler) => scheduler.syncNow());
+      await Promise.all(runs.filter((_run, index) => !tasks[index]?.isBackground));
     },
   };
 }

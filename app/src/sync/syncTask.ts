@@ -12,6 +12,8 @@ export interface SyncContext {
 export interface SyncTask {
   /** The tables whose changes can leave something to send. */
   queueTables: string[];
+  /** True for a task that `syncNow` starts but does not wait for. */
+  isBackground?: boolean;
   countPendingChanges(reader: Reader): Promise<number>;
   /** Sends the pending changes and fetches the server's. Throws if it should be retried. */
   run(context: SyncContext, reportProgress: (fraction: number | null) => void): Promise<void>;

@@ -18,6 +18,7 @@ export const teamSync: SyncTask = {
 /** Downloads the files attached to items. A separate task, so that a slow download does not delay edits. */
 export const teamFileSync: SyncTask = {
   queueTables: ['shared_items'],
+  isBackground: true,
   countPendingChanges: async (reader) => (await listMissingFileUrls(reader)).length,
 
   async run({ database, files }) {

@@ -28,7 +28,10 @@ export type CaseIssueCode =
   | 'text_too_long'
   | 'text_unstorable';
 
-const minutesSchema = z.int('minutes_invalid').min(0).max(MAX_CASE_MINUTES);
+const minutesSchema = z
+  .int('minutes_invalid')
+  .min(0, 'minutes_invalid')
+  .max(MAX_CASE_MINUTES, 'minutes_invalid');
 const optionalMinutesSchema = minutesSchema.nullable().default(null);
 const detailSchema = createTextSchema(MAX_CASE_DETAIL_LENGTH).nullable().default(null);
 const clampTimesSchema = z.object({ cpbMinutes: minutesSchema, crossClampMinutes: minutesSchema });
@@ -43,8 +46,8 @@ const caseFieldsSchema = z
     circArrestMinutes: optionalMinutesSchema,
     lowestTempC: z
       .number('temperature_invalid')
-      .min(MIN_TEMPERATURE_C)
-      .max(MAX_TEMPERATURE_C)
+      .min(MIN_TEMPERATURE_C, 'temperature_invalid')
+      .max(MAX_TEMPERATURE_C, 'temperature_invalid')
       .nullable()
       .default(null),
     operationName: detailSchema,

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList';
 import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 import type { SourceSelection } from '../../database/drafts';
@@ -31,7 +31,7 @@ export function MessageList({
 }: MessageListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<Turn>>(null);
+  const listRef = useRef<VirtualListRef<Turn>>(null);
   const [lastVisibleIndex, setLastVisibleIndex] = useState<number | null>(null);
   const turns = useMemo(() => groupIntoTurns(messages), [messages]);
 
@@ -67,10 +67,11 @@ export function MessageList({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={turns}
         keyExtractor={(turn) => turn.id}
+        maintainVisibleContentPosition={{ disabled: false }}
         initialScrollIndex={initialIndex}
         renderItem={renderTurn}
         renderScrollComponent={renderScrollView}

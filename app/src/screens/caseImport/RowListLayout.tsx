@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useBottomInset } from '../../components/Screen';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 import type { PreviewRow } from './importPreview';
@@ -22,10 +22,9 @@ export function RowListLayout({ rows, footer, children }: RowListLayoutProps): R
   const paddingBottom = SPACING.md + useBottomInset();
   return (
     <>
-      <FlashList
+      <VirtualList
         data={rows}
         contentContainerStyle={styles.content}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         renderItem={({ item, index }) => {
           const { title, lines } = describePreviewRow(item);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { CertificationGoal } from '@primed/domain';
 import Award from 'lucide-react-native/icons/award';
 import Globe from 'lucide-react-native/icons/globe';
@@ -20,6 +19,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
 import { useProfile } from '../../hooks/useProfile';
 import { toLocalDate } from '../../localization/formatters';
+import { createFormResolver } from '../../services/formResolver';
 import { playSuccessHaptic } from '../../services/haptics';
 import { CustomGoalFields } from './CustomGoalFields';
 import { getGoalFormValues, goalFormSchema } from './goalForm';
@@ -36,7 +36,7 @@ export function CertificationGoalScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(goalFormSchema),
+    resolver: createFormResolver(goalFormSchema),
     defaultValues: getGoalFormValues(profile.certificationGoal, toLocalDate()),
   });
   const { field: kindField } = useController({ control, name: 'kind' });

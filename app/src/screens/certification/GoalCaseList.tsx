@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Card, CardSegment } from '../../components/Card';
 import { Section } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import type { GoalStatus } from '../../database/certificationCases';
 import type { LocalRecord } from '../../database/records';
@@ -64,11 +64,10 @@ export function GoalCaseList({ status, children }: { status: GoalStatus; childre
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={records}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}

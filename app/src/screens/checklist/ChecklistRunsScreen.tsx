@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import { listRuns } from '../../database/checklistRuns';
 import { usePagedLocalQuery } from '../../hooks/usePagedLocalQuery';
@@ -35,7 +35,7 @@ export function ChecklistRunsScreen({ route }: ScreenProps<'ChecklistRuns'>): Re
               hint={t('sharedItem.checklist.noRuns.hint')}
             />
           ) : (
-            <FlashList
+            <VirtualList
               data={runs}
               keyExtractor={(run) => run.id}
               contentContainerStyle={styles.list}

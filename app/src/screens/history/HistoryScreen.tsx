@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncBanner } from '../../components/SyncBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import { searchChats, type ChatSummary } from '../../database/chatsSearch';
 import { useOpenChat } from '../../hooks/useOpenChat';
@@ -31,7 +31,7 @@ interface HistoryRow {
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { startNewChat } = useOpenChat();
-  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  const listRef = useRef<VirtualListRef<HistoryRow>>(null);
   const [inputText, setInputText] = useState('');
   const searchText = inputText.trim();
   const { query, loadNextPage } = usePagedLocalQuery({
@@ -69,14 +69,11 @@ export function HistoryScreen(): ReactNode {
 
   function renderList(): ReactNode {
     return (
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.chat.id}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.list}
         onEndReached={loadNextPage}

@@ -5,13 +5,14 @@ import {
   type FolderNode,
   type FolderTree,
 } from '@primed/domain';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList';
 import { FLOATING_BUTTON_CLEARANCE, SPACING } from '../../constants/layout';
 import type { NoteSummary } from '../../database/notesList';
 import { FolderRow } from './FolderRow';
@@ -46,7 +47,7 @@ export function NoteList({
   onEndReached,
 }: NoteListProps): ReactNode {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<VirtualListRef<ListItem>>(null);
   const { isExpanded, setExpanded } = useFolderExpansion(tree);
   const { showFolderActions } = useFolderActions({
     onCreate: (parent) => parent && setExpanded(parent, true),
@@ -105,14 +106,12 @@ export function NoteList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.section}
-      // The default scroll anchor would hide a note that is inserted at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { CertificationGoal } from '@primed/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import Info from 'lucide-react-native/icons/info';
@@ -22,6 +21,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useProfile } from '../../hooks/useProfile';
 import { toLocalDate } from '../../localization/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
+import { createFormResolver } from '../../services/formResolver';
 import { sumCaseCounts } from '../logbook/caseCounts';
 import { PeriodChip } from '../logbook/PeriodChip';
 import { formatDateRange, listPresetPeriods, resolvePeriod, type PeriodSelection } from '../logbook/periods';
@@ -43,7 +43,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   });
   const sharingMutation = useReportSharing(period.range);
   const { control, formState, handleSubmit, reset } = useForm<ReportFormValues>({
-    resolver: zodResolver(reportFormSchema),
+    resolver: createFormResolver(reportFormSchema),
     defaultValues: { displayName, credential, paperSize: goal?.kind === 'ebcpRenewal' ? 'a4' : 'letter' },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_CREDENTIAL_LENGTH, MAX_DISPLAY_NAME_LENGTH, userSchema } from '@primed/domain';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -16,6 +15,7 @@ import { queueProfileUpdate } from '../../database/profile';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
 import { useProfile } from '../../hooks/useProfile';
+import { createFormResolver } from '../../services/formResolver';
 import { playSuccessHaptic } from '../../services/haptics';
 
 const formSchema = userSchema.pick({ displayName: true, credential: true });
@@ -24,7 +24,7 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     mode: 'onChange',
     defaultValues: { displayName: profile.displayName, credential: profile.credential ?? '' },
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStoredProfile } from '../../database/profile';
 import { saveRecords } from '../../database/records';
 import { useAppearanceStore } from '../../store/appearanceStore';
@@ -13,8 +13,7 @@ import { SyncStatusScreen } from './SyncStatusScreen';
 const caseId = randomUUID();
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function openPhoneWithUnsyncedCase() {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import { requeueRecords } from '../../database/pendingRecords';
 import { useLastSyncedAt, useSyncActivity } from '../../hooks/useSyncActivity';
@@ -26,7 +26,7 @@ export function SyncStatusScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('settings.sync.title')} />
-      <FlashList
+      <VirtualList
         data={changes}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -36,10 +36,14 @@ async function countUnsyncedChanges({ database }: Account): Promise<number> {
 function syncWithTimeout({ sync }: Account): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS);
-    void sync.syncNow().then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
+    // The second pass pushes the records whose files the first one uploaded.
+    void sync
+      .syncNow()
+      .then(sync.syncNow)
+      .then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
   });
 }
 

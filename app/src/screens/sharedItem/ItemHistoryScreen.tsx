@@ -1,5 +1,4 @@
 import type { SharedItemVersionSummary } from '@primed/domain';
-import { FlashList } from '@shopify/flash-list';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { IconTile, InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { fetchVersions } from '../../services/sharedItems/itemVersions';
@@ -30,7 +30,7 @@ export function ItemHistoryScreen({
         fetchData={(api) => fetchVersions(api, params)}
       >
         {(versions) => (
-          <FlashList
+          <VirtualList
             data={versions}
             keyExtractor={({ version }) => String(version)}
             contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_ITEM_FILE_NAME_LENGTH, truncateText, type SharedItem } from '@primed/domain';
 import { randomUUID } from 'expo-crypto';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -14,6 +13,7 @@ import type { LocalItem } from '../../database/sharedItemsView';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
 import type { ScreenParams } from '../../navigation/screenParams';
+import { createFormResolver } from '../../services/formResolver';
 import { playSuccessHaptic } from '../../services/haptics';
 import {
   convertFormToContent,
@@ -46,7 +46,10 @@ export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps)
   const [unusedId] = useState(randomUUID);
   const [initialItem] = useState(() => selectEditableItem(localItem));
   const [initialValues] = useState(() => createItemForm(kind, initialItem, randomUUID));
-  const form = useForm<ItemForm>({ defaultValues: initialValues, resolver: zodResolver(itemFormSchema) });
+  const form = useForm<ItemForm>({
+    defaultValues: initialValues,
+    resolver: createFormResolver(itemFormSchema),
+  });
   const { isDirty } = form.formState;
   const formatting = useTextFormatting(form);
   const closeEditor = useDiscardConfirmation(isDirty);

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { QueryView } from '../../components/QueryView';
 import { ScreenScrollView } from '../../components/Screen';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { VirtualList, type VirtualListRef } from '../../components/VirtualList';
 import { FLOATING_BUTTON_CLEARANCE, SPACING } from '../../constants/layout';
 import type { Page, Reader } from '../../database/localDatabase';
 import { TEAM_TABLES } from '../../database/sharedItems';
@@ -35,7 +35,7 @@ export function ItemList({
   floatingButton,
 }: ItemListProps): ReactNode {
   const { query, loadNextPage } = usePagedLocalQuery({ key: queryKey, tables: TEAM_TABLES, readPage });
-  const listRef = useRef<FlashListRef<ItemSummary>>(null);
+  const listRef = useRef<VirtualListRef<ItemSummary>>(null);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [searchText]);
@@ -46,7 +46,7 @@ export function ItemList({
       return <ScreenScrollView refreshControl={<SyncRefreshControl />}>{emptyState}</ScreenScrollView>;
     return (
       <>
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={items}
           keyExtractor={(item) => item.id}
@@ -56,7 +56,6 @@ export function ItemList({
             </CardSegment>
           )}
           ListFooterComponent={<AvailabilityFooter team={team} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           refreshControl={<SyncRefreshControl />}

@@ -1,5 +1,5 @@
 import type { Team, TeamMember } from '@primed/domain';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
 import { listTeamMembers } from '../../database/teams';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -76,11 +77,10 @@ function MemberList({ team, members }: { team: Team; members: TeamMember[] }): R
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={members}
       keyExtractor={(member) => member.userId}
       renderItem={renderMember}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListFooterComponent={

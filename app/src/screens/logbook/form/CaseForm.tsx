@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { CaseFields } from '@primed/domain';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Copy from 'lucide-react-native/icons/copy';
@@ -16,6 +15,7 @@ import { MAX_COMPACT_FONT_SCALE } from '../../../constants/typography';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
 import { formatFullDate } from '../../../localization/formatters';
 import { useAppNavigation } from '../../../navigation/screenParams';
+import { createFormResolver } from '../../../services/formResolver';
 import { showActionSheet } from '../../../store/overlayStore';
 import { formatCaseTitle } from '../caseText';
 import { useCaseActions } from '../useCaseActions';
@@ -38,7 +38,7 @@ export function CaseForm({ title, source }: { title: string; source: CaseFormSou
   const [schema] = useState(() => createCaseFormSchema(isRejected ? undefined : editedCase?.data.date));
   const form = useForm<CaseFormValues, unknown, CaseFields>({
     defaultValues: initialValues,
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onChange',
     delayError: ERROR_DELAY_MS,
   });

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { FloatingButton } from '../../../components/FloatingButton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SwipeableRow } from '../../../components/SwipeableRow';
 import { SyncRefreshControl } from '../../../components/SyncRefreshControl';
+import { VirtualList, type VirtualListRef } from '../../../components/VirtualList';
 import { FLOATING_BUTTON_CLEARANCE, SPACING } from '../../../constants/layout';
 import type { ProcedureCount } from '../../../database/cases';
 import type { LocalRecord } from '../../../database/records';
@@ -37,7 +38,7 @@ interface CaseListProps {
 export function CaseList({ records, procedureCounts, filterState, onEndReached }: CaseListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const listRef = useRef<FlashListRef<CaseRecord>>(null);
+  const listRef = useRef<VirtualListRef<CaseRecord>>(null);
   const listActions = useCaseActions({
     onDuplicate: (duplicatedCaseId) => navigation.navigate('CaseForm', { duplicatedCaseId }),
   });
@@ -69,15 +70,11 @@ export function CaseList({ records, procedureCounts, filterState, onEndReached }
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={records}
         keyExtractor={(record) => record.id}
         renderItem={renderCase}
-        // The default scroll anchor would hide a case that is inserted at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<CaseSummary procedureCounts={procedureCounts} filterState={filterState} />}
