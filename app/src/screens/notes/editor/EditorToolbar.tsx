@@ -1,5 +1,4 @@
 import { useBridgeState, type EditorBridge } from '@10play/tentap-editor';
-import type { LucideIcon } from 'lucide-react-native';
 import Bold from 'lucide-react-native/icons/bold';
 import Heading from 'lucide-react-native/icons/heading';
 import Italic from 'lucide-react-native/icons/italic';
@@ -12,13 +11,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
+import { FormatToggle, type FormatToggleProps } from '../../../components/FormatToggle';
 import { IconButton } from '../../../components/IconButton';
 import { useBottomInset } from '../../../components/Screen';
-import { Touchable } from '../../../components/Touchable';
-import { RADIUS, SIZE, SPACING } from '../../../constants/layout';
+import { SPACING } from '../../../constants/layout';
 import { createStyles } from '../../../constants/theme';
-import { playSelectionHaptic } from '../../../services/haptics';
 import { showLinkActions } from './linkActions';
 
 type HeadingLevel = Parameters<EditorBridge['toggleHeading']>[0];
@@ -76,32 +73,6 @@ export function EditorToolbar({ editor }: { editor: EditorBridge }): ReactNode {
   );
 }
 
-interface FormatToggleProps {
-  icon: LucideIcon;
-  label: string;
-  /** Undefined until the editor reports its first state. */
-  isActive?: boolean;
-  onPress(): void;
-}
-
-function FormatToggle({ icon, label, isActive = false, onPress }: FormatToggleProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={isActive}
-      style={[styles.toggle, isActive && styles.activeToggle]}
-      onPress={() => {
-        playSelectionHaptic();
-        onPress();
-      }}
-    >
-      <Icon icon={icon} color={isActive ? 'accent' : 'textSecondary'} />
-    </Touchable>
-  );
-}
-
 const useStyles = createStyles((colors) => ({
   toolbar: {
     flexDirection: 'row',
@@ -113,12 +84,4 @@ const useStyles = createStyles((colors) => ({
   },
   // On a narrow phone this gap cuts the last visible icon, which shows that the row scrolls.
   formats: { flexGrow: 1, gap: 3, justifyContent: 'space-around' },
-  toggle: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.input,
-  },
-  activeToggle: { backgroundColor: colors.accentContainer },
 }));
