@@ -35,7 +35,7 @@ const keyPointSchema = z.object({
 });
 export type GuidelineKeyPoint = z.infer<typeof keyPointSchema>;
 
-export const guidelineSchema = z.object({
+const guidelineSchema = z.object({
   id: z.string().min(1).max(100),
   societies: z.array(z.enum(GUIDELINE_SOCIETIES)).min(1),
   year: z.int(),

@@ -7,7 +7,7 @@ import {
   type GuidelineTopic,
 } from './catalog';
 
-export interface GuidelineFilter {
+interface GuidelineFilter {
   topic?: GuidelineTopic | null;
   society?: GuidelineSociety | null;
 }

@@ -6,6 +6,7 @@ import { splitWords, stemWord } from './words';
 const MIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const MIN_COMPOUND_PART_LENGTH = 2;
+const MAX_FRAGMENT_COUNT = 6;
 
 // "hypocalcemia" is two edits from "hypercalcemia", and means the opposite.
 const CONTRASTING_PREFIX_PATTERN = /^(hyper|hypo|intra|inter|.)/;
@@ -13,7 +14,7 @@ const CONTRASTING_PREFIX_PATTERN = /^(hyper|hypo|intra|inter|.)/;
 /** The words of the vocabulary and of the indexed documents. */
 export interface Dictionary {
   addWords(words: string[]): void;
-  /** Replaces each unknown word by the nearest known word or pair of words, if there is one. */
+  /** Joins words that dictation split, and replaces each unknown word by the nearest known word or pair of words. */
   correctWords(words: string[]): string[];
   listCompletions(prefix: string): string[];
 }
@@ -45,6 +46,25 @@ export function createDictionary(): Dictionary {
     return undefined;
   }
 
+  /** True for the parts of a known word, as in "v a v d" or "angio max", but not for known words such as "a line". */
+  function isSplitWord(parts: string[]): boolean {
+    const isSpelledOut = parts.length > 2 && parts.every((part) => part.length === 1);
+    const hasFragment = parts.some((part) => !STOP_WORDS.has(part) && !knownWords.has(part));
+    return (isSpelledOut || hasFragment) && knownWords.has(parts.join(''));
+  }
+
+  function joinSplitWords(words: string[]): string[] {
+    const joinedWords: string[] = [];
+    let startIndex = 0;
+    while (startIndex < words.length) {
+      const parts = words.slice(startIndex, startIndex + MAX_FRAGMENT_COUNT);
+      while (parts.length > 1 && !isSplitWord(parts)) parts.pop();
+      joinedWords.push(parts.join(''));
+      startIndex += parts.length;
+    }
+    return joinedWords;
+  }
+
   function correctWord(word: string): string | string[] {
     if (!/^[a-z]{5,30}$/.test(word) || STOP_WORDS.has(word) || knownStems.has(stemWord(word))) return word;
     return findNearestWord(word) ?? splitCompound(word) ?? word;
@@ -53,7 +73,7 @@ export function createDictionary(): Dictionary {
   addWords([...splitWords(PERFUSION_CONCEPTS + GENERAL_CONCEPTS), ...GENERIC_WORDS]);
   return {
     addWords,
-    correctWords: (words) => words.flatMap(correctWord),
+    correctWords: (words) => joinSplitWords(words).flatMap(correctWord),
     listCompletions: (prefix) => [...knownWords.atPrefix(prefix).keys()],
   };
 }

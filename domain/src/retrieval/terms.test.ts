@@ -16,6 +16,7 @@ describe('parseTerms', () => {
     ['x-clamp', 'crossclamp'],
     ['re-warming', 'rewarm'],
     ['low AT', 'low antithrombin'],
+    ['four to one', '4:1'],
     ['Jehovah’s Witness', 'JW'],
   ])('gives "%s" the terms of "%s"', (text, equivalentText) => {
     expect(listNames(text)).toEqual(listNames(equivalentText));
@@ -49,12 +50,16 @@ describe('the vocabulary', () => {
 
 describe('correctWords', () => {
   it.each([
-    ['hepairn', ['heparin']],
-    ['cardioplejia', ['cardioplegia']],
-    ['vvecmo', ['vv', 'ecmo']],
-    ['flood', ['flood']],
-    ['hypercalcemia', ['hypercalcemia']],
-  ])('converts %s to %j', (word, expectedWords) => {
-    expect(createDictionary().correctWords([word])).toEqual(expectedWords);
+    ['hepairn', 'heparin'],
+    ['cardioplejia', 'cardioplegia'],
+    ['vvecmo', 'vv ecmo'],
+    ['flood', 'flood'],
+    ['hypercalcemia', 'hypercalcemia'],
+    ['a V.A.V.D. limit', 'a vavd limit'],
+    ['S V O two', 'svo2'],
+    ['angio max dose', 'angiomax dose'],
+    ['do a trial off', 'do a trial off'],
+  ])('converts "%s" to "%s"', (text, expectedText) => {
+    expect(createDictionary().correctWords(splitWords(text)).join(' ')).toBe(expectedText);
   });
 });

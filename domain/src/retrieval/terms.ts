@@ -14,73 +14,62 @@ export interface Term {
   category: 'perfusion' | 'general' | 'generic' | 'unlisted';
 }
 
-interface Concept {
-  name: string;
-  broaderNames: string[];
-  category: Term['category'];
+/** One way to write a concept. */
+interface ConceptForm extends Pick<Term, 'name' | 'broaderNames' | 'category'> {
+  stems: string[];
 }
 
-interface Vocabulary {
-  /** Keyed by the space-separated stems of each form. */
-  conceptByForm: Map<string, Concept>;
-  maxWordCountByFirstStem: Map<string, number>;
-}
+let cachedVocabulary: Map<string, ConceptForm[]> | undefined;
 
-let cachedVocabulary: Vocabulary | undefined;
-
-function buildVocabulary(): Vocabulary {
-  const conceptByForm = new Map<string, Concept>();
-  const maxWordCountByFirstStem = new Map<string, number>();
+/** Groups the forms by their first stem, longest first. Of two equal forms, the later one takes precedence. */
+function buildVocabulary(): Map<string, ConceptForm[]> {
+  const formsByFirstStem = new Map<string, ConceptForm[]>();
 
   function addConcept(line: string, category: Term['category']): void {
-    const [forms = [], broaderNames = []] = line.split(' > ').map((list) => list.split(', '));
-    const [name = ''] = forms;
+    const [formTexts = [], broaderNames = []] = line.split(' > ').map((list) => list.split(', '));
+    const [name = ''] = formTexts;
     const concept = { name, broaderNames, category: GENERIC_WORDS.has(name) ? 'generic' : category };
-    for (const form of forms) {
-      const stems = splitWords(form).map(stemWord);
+    for (const formText of formTexts) {
+      const stems = splitWords(formText).map(stemWord);
       const [firstStem = ''] = stems;
-      conceptByForm.set(stems.join(' '), concept);
-      maxWordCountByFirstStem.set(
-        firstStem,
-        Math.max(stems.length, maxWordCountByFirstStem.get(firstStem) ?? 1),
-      );
+      const forms = [{ ...concept, stems }, ...(formsByFirstStem.get(firstStem) ?? [])];
+      forms.sort((first, second) => second.stems.length - first.stems.length);
+      formsByFirstStem.set(firstStem, forms);
     }
   }
 
   for (const word of GENERIC_WORDS) addConcept(word, 'generic');
   for (const line of GENERAL_CONCEPTS.trim().split('\n')) addConcept(line, 'general');
   for (const line of PERFUSION_CONCEPTS.trim().split('\n')) addConcept(line, 'perfusion');
-  return { conceptByForm, maxWordCountByFirstStem };
+  return formsByFirstStem;
 }
 
 /** Converts the result of `splitWords` to terms, preferring the longest phrase and dropping stop words. */
 export function parseTerms(words: string[]): Term[] {
-  const { conceptByForm, maxWordCountByFirstStem } = (cachedVocabulary ??= buildVocabulary());
+  const formsByFirstStem = (cachedVocabulary ??= buildVocabulary());
   const stems = words.map(stemWord);
   const terms: Term[] = [];
   let startIndex = 0;
   while (startIndex < words.length) {
     const firstStem = stems[startIndex] ?? '';
-    let endIndex = Math.min(words.length, startIndex + (maxWordCountByFirstStem.get(firstStem) ?? 1));
-    while (endIndex > startIndex + 1 && !conceptByForm.has(stems.slice(startIndex, endIndex).join(' ')))
-      endIndex--;
-
-    const concept = conceptByForm.get(stems.slice(startIndex, endIndex).join(' '));
-    const termWords = words.slice(startIndex, endIndex);
+    const form = formsByFirstStem
+      .get(firstStem)
+      ?.find((candidate) => candidate.stems.every((stem, offset) => stem === stems[startIndex + offset]));
+    const termWords = words.slice(startIndex, startIndex + (form?.stems.length ?? 1));
     const text = termWords.join(' ');
-    startIndex = endIndex;
+    startIndex += termWords.length;
     if (STOP_WORDS.has(text)) continue;
 
-    const name = concept?.name ?? firstStem;
+    const name = form?.name ?? firstStem;
     const wordTerms = termWords.length > 1 ? termWords.flatMap((word) => parseTerms([word])) : [];
-    const broaderNames = concept?.broaderNames ?? [];
+    const broaderNames = form?.broaderNames ?? [];
     const relatedNames = [...broaderNames, ...wordTerms.map((term) => term.name)];
     terms.push({
       name,
       text,
       broaderNames,
       relatedNames: relatedNames.filter((relatedName) => relatedName !== name),
-      category: concept?.category ?? 'unlisted',
+      category: form?.category ?? 'unlisted',
     });
   }
   return terms;

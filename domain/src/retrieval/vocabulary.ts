@@ -6,8 +6,8 @@ export const PERFUSION_CONCEPTS = `
 cpb, cardiopulmonary bypass, cardio pulmonary bypass, bypass, on pump, on the pump, pump run, extracorporeal circulation, ecc
 heart lung machine, hlm, bypass machine, pump console > cpb
 ecmo, extracorporeal membrane oxygenation, extra corporeal membrane oxygenation, ecls, extracorporeal life support, ekmo
-vv, venovenous, v v
-va, venoarterial, v a
+vv, venovenous, v v > ecmo
+va, venoarterial, v a > ecmo
 ecpr, e cpr, extracorporeal cpr, extracorporeal cardiopulmonary resuscitation > ecmo, cpr
 cpr, cardiopulmonary resuscitation, resuscitation, chest compression, cardiac arrest, code blue
 miecc, minimally invasive extracorporeal circuit, minimally invasive extracorporeal circulation, mini bypass, mini circuit, mecc
@@ -25,7 +25,7 @@ bivalirudin, bival, angiomax, angiox > dti, anticoagulation
 argatroban > dti, anticoagulation
 dti, direct thrombin inhibitor
 protamine > reversal
-antixa, antifactor xa, xa, anti 10a > anticoagulation
+antixa, antifactor xa, xa, anti 10a, anti 10 a > anticoagulation
 aptt, ptt, partial thromboplastin time, activated partial thromboplastin time > anticoagulation
 inr, international normalized ratio, prothrombin time
 warfarin, coumadin > anticoagulation
@@ -34,8 +34,8 @@ antiplatelet, dapt, p2y12
 clopidogrel, plavix > antiplatelet
 ticagrelor, brilinta > antiplatelet
 prasugrel, effient > antiplatelet
-aspirin, acetylsalicylic acid > antiplatelet
-viscoelastic, teg, rotem, thromboelastography, thromboelastometry, thromboelastogram, quantra
+aspirin, asa, acetylsalicylic acid > antiplatelet
+viscoelastic, teg, rotem, thromboelastography, thromboelastometry, thromboelastogram, quantra > point of care
 antifibrinolytic
 txa, tranexamic acid, tranexamic, cyklokapron > antifibrinolytic
 eaca, aminocaproic acid, aminocaproic, amicar > antifibrinolytic
@@ -65,7 +65,7 @@ cold agglutinin, agglutinin, cold antibody
 thrombosis, thrombus, thrombi, clot
 cardioplegia, plegia, plege, pleg, cardioplegic, cpg, cp, arrest the heart > myocardial protection
 myocardial protection, myocardial preservation, cardioprotection, protect the heart
-del nido, delnido, nido > cardioplegia, myocardial protection
+del nido, delnido, nido, del neato, del nito, del needo > cardioplegia, myocardial protection
 htk, custodiol, bretschneider, histidine tryptophan ketoglutarate > cardioplegia, myocardial protection
 buckberg, blood cardioplegia, blood plegia > cardioplegia, myocardial protection
 microplegia, miniplegia > cardioplegia, myocardial protection
@@ -82,8 +82,8 @@ nirs, near infrared spectroscopy, cerebral oximetry, cerebral oximeter, cerebral
 bis, bispectral index
 eeg, electroencephalogram, electroencephalography > brain
 rewarming > temperature, warm
-hypothermia, hypothermic > temperature, cooling
-hyperthermia, hyperthermic, overheat, overheated > temperature, rewarming
+hypothermia, hypothermic, ttm, targeted temperature management > temperature, cooling
+hyperthermia, hyperthermic, overheat, overheated, fever, febrile, pyrexia > temperature, rewarming
 normothermia, normothermic > temperature
 malignant hyperthermia, mh
 nasopharyngeal, nasopharynx, np
@@ -93,16 +93,15 @@ blood gas, blood gases, abg, vbg, arterial blood gas, arterial blood gases
 alpha stat, alphastat, α stat > blood gas
 ph stat, phstat > blood gas
 co2, carbon dioxide, paco2, pco2
-pao2, po2, oxygen tension > oxygen
+pao2, po2, oxygen tension, hyperoxia, hyperoxemia > oxygen
+pf ratio, p f, p f ratio, pao2 fio2, pao2 fio2 ratio > pao2, fio2
 fio2, fdo2, oxygen fraction, fraction of inspired oxygen > oxygen
 svo2, sv o2, mixed venous, venous saturation, venous sat, venous oxygen saturation, mixed venous saturation, mixed venous oxygen saturation, scvo2 > saturation
-do2, do2i, oxygen delivery, o2 delivery, delivery of oxygen
-gdp, goal directed perfusion > do2
+do2, do2i, oxygen delivery, o2 delivery, delivery of oxygen, gdp, goal directed perfusion
 vo2, oxygen consumption
 hypercapnia, hypercarbia, hypercapnic > co2
 hypocapnia, hypocarbia > co2
 hypoxemia, hypoxia, hypoxic, hypoxemic, desaturation, desat > oxygen
-hyperoxia, hyperoxemia > pao2
 acidosis, acidotic, acidemia, base deficit, base excess
 alkalosis, alkalotic
 lactate, lactic, hyperlactatemia
@@ -121,10 +120,12 @@ hyperglycemia, hyperglycemic > glucose
 hypoglycemia > glucose
 sweep, sweep gas, gas flow
 oxygenator, oxy, membrane lung, artificial lung
+arterial outlet, arterial outflow, oxygenator outlet, blood leaving the oxygenator
 transmembrane pressure, delta p, pressure drop
 circuit
 prime
 reservoir, cardiotomy
+suction, sucker
 centrifugal, centrimag, rotaflow
 roller pump, roller head, raceway
 occlusion, occlusive
@@ -132,14 +133,15 @@ arterial filter, arterial line filter, alf
 vavd, vacuum assisted venous drainage, vacuum assisted drainage, vacuum assist, assisted drainage > vacuum, drainage
 chatter, chugging, suck down, suckdown > drainage
 ultrafiltration, hemoconcentrator, hemoconcentration, hemofilter, hemofiltration, uf, cuf
-muf, modified ultrafiltration > ultrafiltration
+muf, muff, modified ultrafiltration > ultrafiltration
 zbuf, z buf, zero balance ultrafiltration > ultrafiltration
 dialysis, hemodialysis, crrt, cvvh, cvvhd, cvvhdf, rrt, renal replacement therapy, continuous renal replacement therapy > kidney
 plasmapheresis, plasma exchange, plex
+ckd, chronic kidney disease, esrd, end stage renal disease > kidney
 aki, acute kidney injury, kidney injury, renal failure, kidney failure, renal injury > kidney
 cannula, cannulae, cannulation, cannulate, canula
 decannulation, decannulate > cannula
-femoral, fem, groin
+femoral, fem, groin, sfa, cfa
 axillary, subclavian
 jugular, ij, rij
 dual lumen, double lumen, avalon
@@ -153,7 +155,20 @@ dissection
 vent
 lv, left ventricle, left ventricular, left heart
 rv, right ventricle, right ventricular, right heart
-pulmonary artery, pa
+pulmonary artery, pa, swan, swan ganz
+right atrium, right atrial, ra
+plsvc, lsvc, left svc, left superior vena cava > svc
+pfo, patent foramen ovale
+asd, atrial septal defect
+vsd, ventricular septal defect
+pulmonary embolism, pe, pulmonary embolus > embolism
+pte, pulmonary thromboendarterectomy, pulmonary endarterectomy, cteph
+left heart bypass, lhb
+taaa, thoracoabdominal, thoraco abdominal > aorta
+csf, cerebrospinal fluid, spinal fluid, lumbar drain, spinal drain
+stroke, cva > brain
+heart transplant, oht, htx, heart tx
+lung transplant, ltx, lung tx
 pulmonary hypertension, phtn, pah
 air embolism, air embolus, air emboli, gas embolism, gas emboli, gme, gaseous microemboli > air, embolism
 embolism, emboli, embolus, embolic
@@ -182,22 +197,31 @@ map, mean arterial pressure, perfusion pressure, blood pressure, bp, mean pressu
 cvp, central venous pressure
 svr, systemic vascular resistance
 cardiac index, ci, flow index, cardiac output > flow
+ef, lvef, ejection fraction
+lap, left atrial pressure
+pvr, pulmonary vascular resistance
+etco2, end tidal > co2
 bsa, body surface area
 hypotension, hypotensive > pressure
 circulatory collapse, cardiovascular collapse > hypotension, reaction
-vasoplegia, vasoplegic, vasodilatory shock > hypotension
+vasoplegia, vasoplegic, vasodilatory shock, low svr > hypotension
 vasopressor, pressor, vasoconstrictor
 phenylephrine, neosynephrine, neo > vasopressor
 norepinephrine, noradrenaline, levophed, levo, norepi > vasopressor
 epinephrine, adrenaline, epi > vasopressor
 vasopressin > vasopressor
-hydroxocobalamin, cyanokit
+hydroxocobalamin, cyanokit, b12
 inotrope, inotropic
 nitric oxide, ino, inhaled no
 volatile anesthetic, isoflurane, sevoflurane, sevo, vaporizer, anesthetic gas
 furosemide, frusemide, lasix
 lidocaine, lignocaine
-mannitol
+mannitol, osmitrol
+steroid, corticosteroid, methylprednisolone, solumedrol, dexamethasone, decadron
+epoprostenol, flolan, veletri, prostacyclin
+nitroglycerin, ntg, gtn, glyceryl trinitrate
+cangrelor, kengreal > antiplatelet
+tirofiban, aggrastat > antiplatelet
 albumin, colloid
 crystalloid, plasmalyte, plasma lyte, normosol, lactated ringer, hartmann
 fibrillation, vf, vfib, v fib
@@ -210,12 +234,12 @@ bleeding, bleed, hemorrhage, blood loss, oozing
 potassium, k
 glucose, sugar, blood sugar, glycemic, bg, bgl
 drainage, drain, venous return
-weaning, separation, come off, coming off, trial off, liberation, termination
+weaning, separation, come off, coming off, trial off, turndown, termination
 artery, arterial
 vein, venous
 contraindication, exclusion > indication
 distension, distention, distended
-ventilation, ventilator, ventilatory
+ventilation, ventilator, ventilatory, vent days, vent settings
 antibiotic, antimicrobial, cefazolin, ancef
 hand crank, handcrank, crank
 elso, extracorporeal life support organization
@@ -236,17 +260,17 @@ liver, hepatic
 brain, cerebral, neurologic, neurological, neuro, cns
 lung, pulmonary
 cardiac, heart
-limb, leg, foot, extremity
+limb, leg, foot, pedal, extremity
 calcium, ica, cacl2
 magnesium, mag, mgso4
 sodium, na
 oxygen, o2
 saturation, sat, spo2, sao2
 temperature, temp
-cooling > temperature
+cooling, cold > temperature
 warm > temperature
 air, bubble
-vacuum
+vacuum, vac
 flow, lpm
 pressure
 blood
@@ -275,6 +299,13 @@ operating room, theater
 point of care, poc, poct
 quality control, qc
 redo
+intravenous, iv
+residual, leftover
+alarm, alert
+sensor, detector
+kg, kilo, kilogram
+french, fr
+infusion, infuse, drip, gtt
 dose, dosage, redose
 difference, gradient
 maximum, max, ceiling

@@ -26,12 +26,13 @@ export const GENERIC_WORDS = createWordSet(`
   step stop strategy surgery take target team threshold time treat treatment try typical use used usual value way
   work adjust ask cause detail different duration early important info information interval issue late list manage
   method next overview plan precaution problem process question reason sign situation size technique therapy tip
-  troubleshoot upper useful
+  troubleshoot upper useful pt pts repeat extra guided based today tomorrow tonight suddenly think find last
+  minimize
 `);
 
 /** Forms of perfusion concepts that are also everyday words. They mark a question as clinical only in capitals. */
 export const AMBIGUOUS_WORDS = createWordSet(`
   act acting acts ai ar arch bis bypass chatter ci circuit circuits clamp cp crit hit hits map maps neo pa prime
-  primed primes priming rap retro retrograde sweep tee toe va vent venting crank drain k liberation separate
+  primed primes priming rap retro retrograde sweep tee toe va vent venting crank drain k pe ra swan stroke separate
   separation sugar termination ventilation
 `);

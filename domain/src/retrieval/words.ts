@@ -16,6 +16,14 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/sulph/, 'sulf'],
 ];
 
+// Compiled at run time: in a literal each Unicode property adds 6 KB of Hermes bytecode.
+const WORD_PATTERN = new RegExp(String.raw`\d+(\.\d+)?|\p{L}[\p{L}\d]*`, 'gu');
+
+/** Dictation writes small numbers as words. Each word's index is its value. */
+const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
+
+const MAX_CACHED_WORD_COUNT = 50_000;
+
 const DETACHED_PREFIX_PATTERN =
   /\b(re|de|anti|hyper|hypo|micro|ultra|ha?emo|veno|thrombo|vaso|neuro)[-\u2010-\u2013 ](?=[a-z]{2})/g;
 
@@ -29,20 +37,34 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['’](s|t|re|ve|ll|d|m)\b/g, '')
     .replace(DETACHED_PREFIX_PATTERN, '$1')
-    .match(/\d+(\.\d+)?|\p{L}[\p{L}\d]*/gu);
-  return (words ?? []).map(normalizeSpelling);
+    .match(WORD_PATTERN);
+  return (words ?? []).map(normalizeWord);
 }
 
-function normalizeSpelling(word: string): string {
+const normalizeWord = memoizeByWord((word) => {
+  if (NUMBER_WORDS.includes(word)) return String(NUMBER_WORDS.indexOf(word));
   if (word.length < 5) return word;
   return SPELLING_RULES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     word,
   );
-}
+});
 
-export function stemWord(word: string): string {
+export const stemWord = memoizeByWord((word) => {
   // The Porter stemmer reduces "oxygenator" to "oxygen", and reads the S of an acronym as a plural.
   if (word.startsWith('oxygenator')) return 'oxygenator';
   return word.length <= 3 ? word : stemmer(word);
+});
+
+function memoizeByWord(convertWord: (word: string) => string): (word: string) => string {
+  const resultByWord = new Map<string, string>();
+  return (word) => {
+    let result = resultByWord.get(word);
+    if (result === undefined) {
+      if (resultByWord.size === MAX_CACHED_WORD_COUNT) resultByWord.clear();
+      result = convertWord(word);
+      resultByWord.set(word, result);
+    }
+    return result;
+  };
 }

@@ -12,10 +12,17 @@ import {
   type PassageIndex,
   type PassageMatch,
 } from './passageIndex';
-import { isGenericTerm, SUPPORT_TYPE_GROUPS, UBIQUITOUS_NAMES, type Query, type QueryTerm } from './query';
+import {
+  hasUnknownTerm,
+  isGenericTerm,
+  SUPPORT_TYPE_GROUPS,
+  UBIQUITOUS_NAMES,
+  type Query,
+  type QueryTerm,
+} from './query';
 import type { UnnumberedSource } from './teamIndex';
 
-export interface GuidelineRetrieval {
+interface GuidelineRetrieval {
   sources: UnnumberedSource[];
   furtherReadingIds: string[];
 }
@@ -31,8 +38,8 @@ interface GuidelinePassage extends IndexedPassage {
 type GuidelineMatch = PassageMatch<GuidelinePassage>;
 
 const MAX_GUIDELINE_COUNT = 3;
-const MAX_KEY_POINT_COUNT = 6;
-const MAX_FURTHER_READING_COUNT = 3;
+const MAX_KEY_POINT_COUNT = 8;
+const MAX_FURTHER_READING_COUNT = 2;
 const MIN_SCORE_RATIO = 0.4;
 const MIN_SUBJECT_COVERAGE = 0.6;
 
@@ -47,11 +54,15 @@ const BACKGROUND_NAMES = new Set([
   ...SUPPORT_TYPE_GROUPS.flat(),
   ...UBIQUITOUS_NAMES,
   'cabg',
+  'initiation',
   'elso',
   'sts',
   'amsect',
   'eacts',
 ]);
+
+/** A guideline with one of these in its title does not apply to a general question. */
+const SPECIALTY_NAMES = ['ecmo', 'mcs', 'pediatric'];
 
 let cachedIndex: PassageIndex<GuidelinePassage> | undefined;
 
@@ -61,11 +72,9 @@ function buildIndex(): PassageIndex<GuidelinePassage> {
   for (const guideline of listGuidelines()) {
     const supportTypes = guideline.topics.filter((topic) => BACKGROUND_NAMES.has(topic));
     const title = [guideline.shortTitle, ...guideline.societies, ...supportTypes].join(' ');
-    [undefined, ...guideline.keyPoints].forEach((keyPoint, passageIndex) => {
+    for (const keyPoint of [undefined, ...guideline.keyPoints]) {
       const text = keyPoint?.text.replace(VERB_ACT_PATTERN, '') ?? guideline.topics.join(' ');
-      const id = `${guideline.id}/${passageIndex}`;
       index.addPassage({
-        id,
         title,
         text,
         guideline,
@@ -73,7 +82,7 @@ function buildIndex(): PassageIndex<GuidelinePassage> {
         titleNames: listNames(title),
         textNames: listNames(text),
       });
-    });
+    }
   }
   return index;
 }
@@ -89,7 +98,11 @@ export function retrieveGuidelines(questions: string[]): GuidelineRetrieval {
   );
   const citableGuidelines = listMatchedGuidelines(citableMatches).slice(0, MAX_GUIDELINE_COUNT);
   const readingMatches = dropWeakMatches(
-    applicableMatches.filter((match) => isFurtherReading(query, match)),
+    applicableMatches.filter(
+      ({ passage }) =>
+        isFurtherReading(query, passage) &&
+        (citableMatches.length === 0 || hasEveryTermInTitle(query, passage)),
+    ),
     MIN_SCORE_RATIO,
   );
 
@@ -104,7 +117,7 @@ export function retrieveGuidelines(questions: string[]): GuidelineRetrieval {
 
 function hasOtherSupportType(query: Query, { titleNames, textNames }: GuidelinePassage): boolean {
   return SUPPORT_TYPE_GROUPS.some((group) => {
-    const askedNames = group.filter((name) => query.terms.some((term) => term.name === name));
+    const askedNames = group.filter((name) => hasConcept(query, name));
     const statedNames = group.filter((name) => titleNames.has(name) || textNames.has(name));
     return (
       askedNames.length > 0 &&
@@ -115,39 +128,60 @@ function hasOtherSupportType(query: Query, { titleNames, textNames }: GuidelineP
 }
 
 /** A key point is citable if it has most of the question's subject, at least part of that in its own text. */
-function isCitable(query: Query, { passage, matchedTerms }: GuidelineMatch): boolean {
-  const subjectTerms = query.terms.filter(isSubjectTerm);
+function isCitable(query: Query, { passage, matchedNames }: GuidelineMatch): boolean {
+  // The catalog is small, so a word that it lacks is more often a paraphrase than another subject.
+  const subjectTerms = query.terms.filter((term) => isSubjectTerm(term) && !term.isUnknown);
   if (!passage.keyPoint || !subjectTerms.some((term) => passage.textNames.has(term.name))) return false;
-  if (!query.isClinical && (query.hasUnknownTerm || matchedTerms.length < Math.min(2, query.terms.length)))
+  const matchedCount = query.terms.filter((term) => matchedNames.includes(term.name)).length;
+  if (!query.isClinical && (hasUnknownTerm(query) || matchedCount < Math.min(2, query.terms.length)))
     return false;
   return [subjectTerms, subjectTerms.filter((term) => !term.isInherited)].some(
-    (terms) =>
-      getSubjectWeight(terms.filter((term) => matchedTerms.includes(term))) >
-      getSubjectWeight(terms) * MIN_SUBJECT_COVERAGE,
+    (terms) => getSubjectCoverage(terms, matchedNames) > MIN_SUBJECT_COVERAGE,
   );
 }
 
-/** Matches the title and topics, through broader concepts too: "del Nido" leads to myocardial protection. */
-function isFurtherReading(query: Query, { passage, matchedTerms, matchedNames }: GuidelineMatch): boolean {
-  if (passage.keyPoint || !query.isClinical) return false;
+/** Returns the weighted share of `terms` that is in `matchedNames`. A broader concept counts half. */
+function getSubjectCoverage(terms: QueryTerm[], matchedNames: string[]): number {
+  let totalWeight = 0;
+  let matchedWeight = 0;
+  for (const term of terms) {
+    const weight = term.weight * SUBJECT_WEIGHT_BY_CATEGORY[term.category];
+    totalWeight += weight;
+    if (matchedNames.includes(term.name)) matchedWeight += weight;
+    else if (term.broaderNames.some((name) => matchedNames.includes(name))) matchedWeight += weight / 2;
+  }
+  return totalWeight === 0 ? 0 : matchedWeight / totalWeight;
+}
+
+/** Matches the title, or a topic through broader concepts too: "del Nido" leads to myocardial protection. */
+function isFurtherReading(query: Query, { keyPoint, titleNames, textNames }: GuidelinePassage): boolean {
+  if (keyPoint || !query.isClinical) return false;
+  const specialtyNames = SPECIALTY_NAMES.filter((name) => titleNames.has(name));
+  if (specialtyNames.length > 0 && !specialtyNames.some((name) => hasConcept(query, name))) return false;
+
   const subjectTerms = query.terms.filter(isSubjectTerm);
-  const matchedCount = matchedTerms.filter(
-    (term) => !isGenericTerm(term) && passage.titleNames.has(term.name),
-  ).length;
+  const titleTerms = query.terms.filter((term) => !isGenericTerm(term) && titleNames.has(term.name));
   return (
-    matchedCount >= (subjectTerms.length === 0 ? 1 : 2) ||
-    subjectTerms
-      .filter((term) => term.category === 'perfusion')
-      .some((term) => [term.name, ...term.broaderNames].some((name) => matchedNames.includes(name)))
+    titleTerms.length >= (subjectTerms.length === 0 ? 1 : 2) ||
+    subjectTerms.some(
+      ({ name, broaderNames, category }) =>
+        category === 'perfusion' &&
+        (titleNames.has(name) || [name, ...broaderNames].some((topicName) => textNames.has(topicName))),
+    )
   );
+}
+
+/** Beside citable key points, only a guideline on exactly the question's subject is worth a row. */
+function hasEveryTermInTitle(query: Query, { titleNames }: GuidelinePassage): boolean {
+  return query.terms.every((term) => isGenericTerm(term) || titleNames.has(term.name));
+}
+
+function hasConcept(query: Query, name: string): boolean {
+  return query.terms.some((term) => term.name === name || term.broaderNames.includes(name));
 }
 
 function isSubjectTerm(term: QueryTerm): boolean {
   return !isGenericTerm(term) && !BACKGROUND_NAMES.has(term.name);
-}
-
-function getSubjectWeight(terms: QueryTerm[]): number {
-  return terms.reduce((sum, term) => sum + term.weight * SUBJECT_WEIGHT_BY_CATEGORY[term.category], 0);
 }
 
 function listMatchedGuidelines(matches: GuidelineMatch[]): Guideline[] {

@@ -1,9 +1,8 @@
 import { createDictionary, listIndexTerms, splitWords } from '@primed/domain';
-import MiniSearch from 'minisearch';
+import { createBm25Index } from './bm25Index';
 import { buildQuery, type Query, type QueryTerm } from './query';
 
 export interface IndexedPassage {
-  id: string;
   title: string;
   text: string;
 }
@@ -11,9 +10,7 @@ export interface IndexedPassage {
 export interface PassageMatch<Passage> {
   passage: Passage;
   score: number;
-  /** The query terms that the passage's title or text has. */
-  matchedTerms: QueryTerm[];
-  /** The names of `matchedTerms`, and the related names that the passage has. */
+  /** The names and related names of the query's terms that the passage's title or text has. */
   matchedNames: string[];
 }
 
@@ -30,50 +27,56 @@ const RELATED_TERM_WEIGHT = 0.35;
 
 export function createPassageIndex<Passage extends IndexedPassage>(): PassageIndex<Passage> {
   const dictionary = createDictionary();
-  const indexedNames = new Set<string>();
-  const miniSearch = new MiniSearch<IndexedPassage & { passage: Passage }>({
-    fields: ['title', 'text'],
-    storeFields: ['passage'],
-    tokenize(text) {
-      const words = splitWords(text);
-      const names = listIndexTerms(words);
-      dictionary.addWords(words);
-      for (const name of names) indexedNames.add(name);
-      return names;
-    },
-    searchOptions: { tokenize: (name) => [name], boost: { title: TITLE_BOOST } },
-  });
+  const titleIndex = createBm25Index<Passage>();
+  const textIndex = createBm25Index<Passage>();
+
+  function tokenizeText(text: string): string[] {
+    const words = splitWords(text);
+    dictionary.addWords(words);
+    return listIndexTerms(words);
+  }
+
+  function listMatches(terms: QueryTerm[]): PassageMatch<Passage>[] {
+    const matchByPassage = new Map<Passage, PassageMatch<Passage>>();
+    for (const [name, weight] of getSearchWeights(terms)) {
+      textIndex.scoreTerm(name, (passage, score) => {
+        const match = matchByPassage.get(passage) ?? { passage, score: 0, matchedNames: [] };
+        match.score += score * weight;
+        match.matchedNames.push(name);
+        matchByPassage.set(passage, match);
+      });
+      titleIndex.scoreTerm(name, (passage, score) => {
+        const match = matchByPassage.get(passage);
+        if (match) match.score += score * weight * TITLE_BOOST;
+      });
+    }
+    return [...matchByPassage.values()];
+  }
 
   return {
-    addPassage: (passage) => miniSearch.add(toDocument(passage)),
-    removePassage: (passage) => miniSearch.remove(toDocument(passage)),
+    addPassage(passage) {
+      const titleNames = tokenizeText(passage.title);
+      titleIndex.addDocument(passage, titleNames);
+      textIndex.addDocument(passage, [...titleNames, ...tokenizeText(passage.text)]);
+    },
+
+    removePassage(passage) {
+      titleIndex.removeDocument(passage);
+      textIndex.removeDocument(passage);
+    },
 
     searchPassages(questions) {
-      const query = buildQuery(questions, { dictionary, isIndexed: (name) => indexedNames.has(name) });
-      const weightByName = getSearchWeights(query.terms);
+      const query = buildQuery(questions, { dictionary, isIndexed: textIndex.hasTerm });
       const totalWeight = sumWeights(query.terms);
-      const results = miniSearch.search(
-        { combineWith: 'OR', queries: [...weightByName.keys()] },
-        { boostTerm: (name) => weightByName.get(name) ?? 0 },
-      );
-      const matches = results.map(({ passage, score, queryTerms }) => {
-        const matchedTerms = query.terms.filter((term) => queryTerms.includes(term.name));
-        // MiniSearch multiplies BM25 by the count of matched terms. Their weighted share replaces that factor.
-        const coverageFactor = 1 + sumWeights(matchedTerms) / totalWeight;
-        return {
-          passage: passage as Passage,
-          score: (score / queryTerms.length) * coverageFactor,
-          matchedTerms,
-          matchedNames: queryTerms,
-        };
-      });
+      const matches = listMatches(query.terms);
+      for (const match of matches) {
+        // A passage that has every term scores double.
+        const matchedTerms = query.terms.filter((term) => match.matchedNames.includes(term.name));
+        match.score *= 1 + sumWeights(matchedTerms) / totalWeight;
+      }
       return { query, matches: matches.sort((first, second) => second.score - first.score) };
     },
   };
-}
-
-function toDocument<Passage extends IndexedPassage>(passage: Passage): IndexedPassage & { passage: Passage } {
-  return { id: passage.id, title: passage.title, text: `${passage.title}\n${passage.text}`, passage };
 }
 
 /** Keeps those of the sorted `matches` that score at least `minScoreRatio` times the best one. */

@@ -4,17 +4,17 @@ export interface QueryTerm extends Term {
   weight: number;
   /** True for a term of an earlier question that the last one continues. */
   isInherited: boolean;
+  /** True for a word that is in neither the vocabulary nor the index. */
+  isUnknown: boolean;
 }
 
 export interface Query {
   terms: QueryTerm[];
   /** True if a question has a term that occurs only in perfusion. */
   isClinical: boolean;
-  /** True if a subject term is in neither the vocabulary nor the index. */
-  hasUnknownTerm: boolean;
 }
 
-export interface QueryContext {
+interface QueryContext {
   dictionary: Dictionary;
   isIndexed(termName: string): boolean;
 }
@@ -52,13 +52,11 @@ const FOLLOW_UP_PATTERN =
 export function buildQuery(questions: string[], context: QueryContext): Query {
   const termByName = new Map<string, QueryTerm>();
   let isClinical = false;
-  let hasUnknownTerm = false;
   let questionWeight = 1;
   for (const text of questions.slice(-MAX_QUESTION_COUNT).reverse()) {
     const question = parseQuestion(text, context);
     if (question.isOffTopic) break;
     isClinical ||= question.isClinical;
-    hasUnknownTerm ||= question.hasUnknownTerm;
     // "And on ECMO?" replaces the "CPB" of the question before it.
     const replacedNames = SUPPORT_TYPE_GROUPS.filter((group) =>
       group.some((name) => termByName.has(name)),
@@ -74,7 +72,7 @@ export function buildQuery(questions: string[], context: QueryContext): Query {
     if (!question.isFollowUp) break;
     questionWeight *= PREVIOUS_QUESTION_WEIGHT;
   }
-  return { terms: [...termByName.values()], isClinical, hasUnknownTerm };
+  return { terms: [...termByName.values()], isClinical };
 }
 
 function parseQuestion(text: string, { dictionary, isIndexed }: QueryContext): ParsedQuestion {
@@ -86,22 +84,27 @@ function parseQuestion(text: string, { dictionary, isIndexed }: QueryContext): P
   const subjectTerms = terms.filter((term) => !isGenericTerm(term));
   const perfusionTerms = terms.filter((term) => term.category === 'perfusion');
   const unlistedTerms = subjectTerms.filter((term) => term.category === 'unlisted');
-  const unknownCount = unlistedTerms.filter((term) => !isIndexed(term.name)).length;
+  const unknownTerms = unlistedTerms.filter((term) => !isIndexed(term.name));
+  const unknownCount = unknownTerms.length;
+  const isInCapitals = (term: Term): boolean => text.includes(term.text.toUpperCase());
   const hasTechnicalWord = unlistedTerms.some(
-    (term) => isIndexed(term.name) && term.text.length >= MIN_TECHNICAL_WORD_LENGTH,
+    (term) => isIndexed(term.name) && (term.text.length >= MIN_TECHNICAL_WORD_LENGTH || isInCapitals(term)),
   );
   const isClinical =
     perfusionTerms.length > 1 ||
     (hasTechnicalWord && unknownCount <= 1) ||
     perfusionTerms.some(
-      (term) =>
-        unknownCount === 0 || !AMBIGUOUS_WORDS.has(term.text) || text.includes(term.text.toUpperCase()),
+      (term) => unknownCount === 0 || !AMBIGUOUS_WORDS.has(term.text) || isInCapitals(term),
     );
 
   return {
-    terms: terms.map((term) => ({ ...term, weight: getTermWeight(term), isInherited: false })),
+    terms: terms.map((term) => ({
+      ...term,
+      weight: getTermWeight(term),
+      isInherited: false,
+      isUnknown: unknownTerms.includes(term),
+    })),
     isClinical,
-    hasUnknownTerm: unknownCount > 0,
     isFollowUp:
       (FOLLOW_UP_PATTERN.test(text) && perfusionTerms.length <= 2 && subjectTerms.length <= 3) ||
       (!isClinical && unknownCount === 0 && subjectTerms.length <= 1),
@@ -113,6 +116,10 @@ function getTermWeight(term: Term): number {
   if (isGenericTerm(term)) return GENERIC_TERM_WEIGHT;
   if (UBIQUITOUS_NAMES.includes(term.name)) return UBIQUITOUS_TERM_WEIGHT;
   return term.category === 'general' ? GENERAL_TERM_WEIGHT : 1;
+}
+
+export function hasUnknownTerm(query: Query): boolean {
+  return query.terms.some((term) => term.isUnknown);
 }
 
 export function isGenericTerm(term: Term): boolean {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { messageDataSchema } from '@primed/domain';
 import { describe, expect, it } from 'vitest';
 import { retrieveGuidelines } from './guidelineRetrieval';
@@ -28,6 +29,7 @@ describe('searchItems', () => {
     [['Heparin dose?', 'and in children?'], 'pediatric'],
     [['Heparin dose?', 'and in children?', 'why?'], 'pediatric'],
     [['Heparin dose?', 'Which RBCs go in the prime?'], 'prime'],
+    [['garage passcode'], 'parking'],
     [['Where do I park?'], 'parking'],
   ])('ranks first for %j: %s', async (questions, expectedId) => {
     expect((await buildIndex(ITEMS)).searchItems(questions)[0].id).toBe(expectedId);
@@ -50,10 +52,36 @@ describe('searchItems', () => {
   });
 });
 
+describe('writes to a team index', () => {
+  const LARGE_ITEM = { id: 'manual', title: 'Manual', body: FILLER.repeat(10), version: 1, pages: null };
+
+  it.each([
+    ['setItem', (index) => index.setItem({ ...LARGE_ITEM, id: 'copy' })],
+    ['removeItem', (index) => index.removeItem(LARGE_ITEM.id)],
+  ])('%s yields to the event loop', async (_name, writeIndex) => {
+    const index = await buildIndex([LARGE_ITEM]);
+
+    const firstResult = await Promise.race([writeIndex(index), setImmediate('other task')]);
+
+    expect(firstResult).toBe('other task');
+  });
+
+  it('no longer matches the previous text of a replaced item', async () => {
+    const index = await buildIndex([...ITEMS, { id: 'parking', title: 'Lockers' }]);
+
+    expect(index.searchItems(['north garage'])).toEqual([]);
+  });
+});
+
 describe('retrieveGuidelines', () => {
   it.each([
     ['when to stop plavix before CABG', 'sts-pbm-2021'],
     ['DO₂ goal', 'sts-aki-2023'],
+    ['P/F ratio for vv ecmo', 'elso-vv-2021'],
+    ['pt has hit what do we use', 'sts-anticoagulation-2018'],
+    ['KDIGO bundle', 'sts-aki-2023'],
+    ['does hyperthermia cause AKI', 'sts-aki-2023'],
+    ['how to classify extent of dissection', 'eacts-sts-aorta-2024'],
     ['fenoldopam dose', 'sts-aki-2023'],
     ['Target MAP on ECMO?', 'elso-neuro-2024'],
   ])('cites only the right guideline for "%s"', (question, expectedId) => {
@@ -64,10 +92,18 @@ describe('retrieveGuidelines', () => {
     'Target MAP on CPB?',
     'Target ACT on ECMO?',
     'oxygenator failure',
+    'how do we trial off vv',
     'Which cardioplegia on bypass?',
   ])('cites nothing for the weak overlap of "%s"', (question) => {
     expect(retrieveGuidelines([question]).sources).toEqual([]);
   });
+
+  it.each(['Target ACT on CPB?', 'lvad inflow position', 'SACP flow rate'])(
+    'offers no marginal further reading for "%s"',
+    (question) => {
+      expect(retrieveGuidelines([question]).furtherReadingIds).toEqual([]);
+    },
+  );
 
   it('offers a guideline without key points only as further reading', () => {
     expect(retrieveGuidelines(['ECMO transport'])).toEqual({

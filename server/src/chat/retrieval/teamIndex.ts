@@ -8,7 +8,7 @@ import {
   type PassageMatch,
 } from './passageIndex';
 import { joinPassages, splitPassages, type TextPassage } from './passages';
-import { isGenericTerm, UBIQUITOUS_NAMES, type Query } from './query';
+import { hasUnknownTerm, isGenericTerm, UBIQUITOUS_NAMES, type Query, type QueryTerm } from './query';
 
 export type UnnumberedSource = Omit<AnswerSource, 'citationIndex'>;
 
@@ -21,10 +21,11 @@ export interface TeamItem {
   pages: string[] | null;
 }
 
+/** Writes yield to the event loop, so that a large item does not delay other users' streams. */
 export interface TeamIndex {
   /** Adds `item`, or replaces the item that has its id. */
   setItem(item: TeamItem): Promise<void>;
-  removeItem(itemId: string): void;
+  removeItem(itemId: string): Promise<void>;
   countPassages(): number;
   /** Returns the sources for the last of `questions`, best first after those of `pinnedItemId`. */
   searchItems(questions: string[], pinnedItemId?: string | null): UnnumberedSource[];
@@ -43,6 +44,7 @@ const MAX_ITEM_COUNT = 8;
 const ITEM_LIMITS = { sourceCount: 2, textLength: 2400 };
 const FIRST_ITEM_LIMITS = { sourceCount: 4, textLength: 5600 };
 
+const MIN_SUBJECT_COVERAGE = 0.5;
 const MIN_ITEM_SCORE_RATIO = 0.2;
 const MIN_PAGE_SCORE_RATIO = 0.6;
 const PASSAGES_PER_EVENT_LOOP_TURN = 25;
@@ -62,8 +64,8 @@ export function createTeamIndex(teamId: string): TeamIndex {
   const passageIndex = createPassageIndex<ItemPassage>();
   const passagesByItemId = new Map<string, ItemPassage[]>();
 
-  function removeItem(itemId: string): void {
-    passagesByItemId.get(itemId)?.forEach(passageIndex.removePassage);
+  async function removeItem(itemId: string): Promise<void> {
+    await processInBatches(passagesByItemId.get(itemId) ?? [], passageIndex.removePassage);
     passagesByItemId.delete(itemId);
   }
 
@@ -72,13 +74,10 @@ export function createTeamIndex(teamId: string): TeamIndex {
     countPassages: () => [...passagesByItemId.values()].flat().length,
 
     async setItem(item) {
-      removeItem(item.id);
+      await removeItem(item.id);
       const passages = splitItem(item);
       passagesByItemId.set(item.id, passages);
-      for (const passage of passages) {
-        if (passage.index % PASSAGES_PER_EVENT_LOOP_TURN === 0) await setImmediate();
-        passageIndex.addPassage(passage);
-      }
+      await processInBatches(passages, passageIndex.addPassage);
     },
 
     searchItems(questions, pinnedItemId) {
@@ -99,6 +98,16 @@ export function createTeamIndex(teamId: string): TeamIndex {
   };
 }
 
+async function processInBatches(
+  passages: ItemPassage[],
+  processPassage: (passage: ItemPassage) => void,
+): Promise<void> {
+  for (const passage of passages) {
+    if (passage.index % PASSAGES_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    processPassage(passage);
+  }
+}
+
 function splitItem({ id, title, body, version, pages }: TeamItem): ItemPassage[] {
   const pagePassages = (pages ?? []).flatMap((page, pageIndex) =>
     splitPassages(page).map((passage) => ({ ...passage, pageNumber: pageIndex + 1 })),
@@ -108,7 +117,6 @@ function splitItem({ id, title, body, version, pages }: TeamItem): ItemPassage[]
   const bodyPassages = splitPassages(bodyText).map((passage) => ({ ...passage, pageNumber: undefined }));
   return [...bodyPassages, ...pagePassages].map((passage, index) => ({
     ...passage,
-    id: `${id}/${index}`,
     itemId: id,
     title,
     version,
@@ -118,21 +126,22 @@ function splitItem({ id, title, body, version, pages }: TeamItem): ItemPassage[]
 }
 
 function rankItemIds(query: Query, matches: PassageMatch<ItemPassage>[]): string[] {
-  const relevantMatches = matches.filter((match) => isRelevant(query, match));
-  return dropWeakMatches(relevantMatches, MIN_ITEM_SCORE_RATIO).map((match) => match.passage.itemId);
-}
-
-/** A question that may be off topic must match in most of its subject. Any other, in more than a qualifier. */
-function isRelevant(query: Query, { matchedNames }: PassageMatch<ItemPassage>): boolean {
   const contentTerms = query.terms.filter((term) => !isGenericTerm(term));
   const specificTerms = contentTerms.filter((term) => !UBIQUITOUS_NAMES.includes(term.name));
   const subjectTerms = specificTerms.length > 0 ? specificTerms : contentTerms;
+  const relevantMatches = matches.filter((match) => isRelevant(query, subjectTerms, match.matchedNames));
+  return dropWeakMatches(relevantMatches, MIN_ITEM_SCORE_RATIO).map((match) => match.passage.itemId);
+}
+
+/** A question that may be off topic must match in half of its subject. Any other, in more than a qualifier. */
+function isRelevant(query: Query, subjectTerms: QueryTerm[], matchedNames: string[]): boolean {
   const matchedTerms = subjectTerms.filter((term) =>
     [term.name, ...term.broaderNames].some((name) => matchedNames.includes(name)),
   );
   const coverage = sumWeights(matchedTerms) / sumWeights(subjectTerms);
-  if (!query.isClinical && query.hasUnknownTerm) return coverage > 0.5;
-  return coverage >= 0.5 || matchedTerms.some((term) => !QUALIFIER_NAMES.includes(term.name));
+  if (coverage >= MIN_SUBJECT_COVERAGE) return true;
+  const mayBeOffTopic = !query.isClinical && hasUnknownTerm(query);
+  return !mayBeOffTopic && matchedTerms.some((term) => !QUALIFIER_NAMES.includes(term.name));
 }
 
 /** Returns one source for each of the item's best pages, with the best passages that fit `limits`. */

@@ -96,7 +96,7 @@ async function applyChanges(
       .where('kind', 'in', RETRIEVED_KINDS)
       .where('id', 'in', itemIds)
       .execute();
-    itemIds.forEach(index.removeItem);
+    for (const itemId of itemIds) await index.removeItem(itemId);
     for (const item of items) await index.setItem(item);
   }
 }
