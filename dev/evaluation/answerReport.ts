@@ -1,7 +1,7 @@
 import {
   findUnsupportedNumbers,
+  listCitationIndexes,
   listCitedSources,
-  parseCitationMarkers,
   type AnswerSource,
 } from '@primed/domain';
 import { relayAnswer } from '@primed/server/chat/answerStream';
@@ -86,9 +86,9 @@ export async function createAnswerReport(assistantClient: AssistantClient): Prom
 
 function formatCitationChecks(answer: string, sources: AnswerSource[]): string {
   const formatSource = ({ citationIndex, title }: AnswerSource): string => `[${citationIndex}] ${title}`;
-  const unmatchedIndexes = parseCitationMarkers(answer)
-    .flatMap((marker) => marker.citationIndexes)
-    .filter((index) => !sources.some((source) => source.citationIndex === index));
+  const unmatchedIndexes = listCitationIndexes(answer).filter(
+    (index) => !sources.some((source) => source.citationIndex === index),
+  );
   return Object.entries({
     'Supplied sources': sources.map(formatSource),
     'Cited sources': listCitedSources(answer, sources).map(formatSource),

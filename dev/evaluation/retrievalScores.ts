@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { retrieveGuidelines } from '@primed/server/chat/retrieval/guidelineRetrieval';
 import { retrieveSources } from '@primed/server/chat/retrieval/retrieveSources';
 import { createTeamIndex, type TeamIndex } from '@primed/server/chat/retrieval/teamIndex';
 import protocols from './protocols.json';
@@ -25,6 +26,13 @@ export function rankQuestions(index: TeamIndex, questions: LabeledQuestion[]): R
     const sourceIndex = index.searchItems([question]).findIndex((source) => source.id === expectedId);
     return { question, rank: sourceIndex === -1 ? null : sourceIndex + 1 };
   });
+}
+
+/** Counts the questions for which the model gets the key point that contains `expectedText`. */
+export function countRetrievedKeyPoints(questions: { question: string; expectedText: string }[]): number {
+  return questions.filter(({ question, expectedText }) =>
+    retrieveGuidelines([question]).sources.some((source) => source.passage.includes(expectedText)),
+  ).length;
 }
 
 export function listQuestionsWithSources(index: TeamIndex, questions: string[]): string[] {

@@ -3,10 +3,12 @@ import { join } from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../environment';
 import { selectAssistantClient } from '../selectAssistantClient';
 import { createAnswerReport } from './answerReport';
+import guidelineQuestions from './guidelineQuestions.json';
 import heldOutQuestions from './heldOutQuestions.json';
 import offTopicQuestions from './offTopicQuestions.json';
 import {
   buildProtocolIndex,
+  countRetrievedKeyPoints,
   listQuestionsWithSources,
   rankQuestions,
   type RankedQuestion,
@@ -28,6 +30,11 @@ const tuningResults = rankQuestions(index, tuningQuestions);
 console.log('| Questions | Count | First (target 80%) | Top 8 (target 95%) |\n| --- | --- | --- | --- |');
 printScores('Tuning', tuningResults);
 printScores('Held out', rankQuestions(index, heldOutQuestions));
+
+const { tuning, heldOut } = guidelineQuestions;
+console.log('\n| Guideline questions | Count | Key point retrieved |\n| --- | --- | --- |');
+console.log(`| Tuning | ${tuning.length} | ${countRetrievedKeyPoints(tuning)} |`);
+console.log(`| Held out | ${heldOut.length} | ${countRetrievedKeyPoints(heldOut)} |`);
 
 const falseMatches = listQuestionsWithSources(index, offTopicQuestions);
 console.log(

@@ -15,7 +15,7 @@ export interface ChipAnswer {
   uncertainty: string;
 }
 
-export interface TopicOverview {
+interface TopicOverview {
   /** The vocabulary concepts of which the question must have one. The first is the topic itself. */
   termNames: string[];
   conclusion: string;

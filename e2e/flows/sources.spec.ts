@@ -1,7 +1,8 @@
 import { createSamplePdf } from '@primed/dev/seed/createSamplePdf';
-import { selectTeamSource, sendQuestion } from '../support/askSteps';
+import { FOOTER, selectTeamSource, sendQuestion } from '../support/askSteps';
 import { expect, test } from '../support/fixtures';
-import { tapButton } from '../support/gestures';
+import { openTab, tapButton } from '../support/gestures';
+import { getNoteBody } from './noteSteps';
 import { createTeam } from '../support/teamSteps';
 
 const PDF_PAGES = [
@@ -27,4 +28,21 @@ test('a citation badge shows its passage and opens the PDF at that page', async 
   await tapButton(page, 'Open at page 2');
 
   await expect(page.getByText('Page 2 of 3')).toBeVisible();
+});
+
+test('an answer saved to notes opens in the editor with its sources and the footer', async ({
+  page,
+  backend,
+  launchApp,
+}) => {
+  await launchApp(await backend.createAccount());
+  await sendQuestion(page, 'Target ACT on CPB?');
+
+  await tapButton(page, 'Save to notes');
+  await openTab(page, 'Notes');
+  await tapButton(page, /^Target ACT on CPB/);
+
+  await expect(getNoteBody(page)).toContainText('480 seconds');
+  await expect(getNoteBody(page)).toContainText('[1] Anticoagulation during CPB');
+  await expect(getNoteBody(page)).toContainText(FOOTER);
 });

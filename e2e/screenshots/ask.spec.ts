@@ -86,7 +86,7 @@ test('incomplete answers', async ({ page, backend, launchApp, waitForModelReques
   await page.getByText('Busy, try again shortly.').waitFor();
   await captureScreen(page, 'ask-busy');
   await tapButton(page, 'Retry');
-  (await waitForModelRequest()).sendToken('**Alpha-stat is usual in adults** [1]. It preserves cerebral');
+  (await waitForModelRequest()).sendToken('**Alpha-stat is usual in adults.** It preserves cerebral');
   await page.getByText('It preserves').waitFor();
   await captureScreen(page, 'ask-streaming');
   await tapButton(page, 'Stop');

@@ -119,7 +119,7 @@ test('outdated sources', async ({ page, backend, launchApp }) => {
   await captureSourceSheet(page, 3, 'sources-sheet-former-team');
 });
 
-test('answers without sources', async ({ page, backend, launchApp }) => {
+test('formatting, further reading and a stopped answer', async ({ page, backend, launchApp }) => {
   const account = await backend.createAccount();
   await pushChat(account, 'Show two tables', { text: TABLE_ANSWER });
   await pushChat(account, 'Show all formatting', { text: FORMATTED_ANSWER });
@@ -130,6 +130,7 @@ test('answers without sources', async ({ page, backend, launchApp }) => {
   await pushChat(account, 'Target ACT on CPB?', {
     text: CITED_ANSWER.slice(0, 160),
     finishReason: 'stopped',
+    sources: [GUIDELINE_SOURCE],
   });
   await launchApp(account);
 

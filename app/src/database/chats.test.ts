@@ -4,7 +4,7 @@ import { openNodeConnection } from '../testing/nodeStorage';
 import { buildData } from '../testing/recordData';
 import { createChatTitle, deleteChat, insertChat, updateChat } from './chats';
 import { COMMON_TERM_MATCH_COUNT, searchChats } from './chatsSearch';
-import { EMPTY_DRAFT, GENERAL_SOURCE, saveDraft } from './drafts';
+import { EMPTY_DRAFT, GENERAL_SOURCE, getDraft, OPEN_CHAT_TIMEOUT_MS, saveDraft } from './drafts';
 import { insertFile, listExpiredFiles } from './files';
 import { openLocalDatabase } from './localDatabase';
 import { finishAnswer, insertTurn, listMessages, removeTeamPassages } from './messages';
@@ -158,5 +158,32 @@ describe('saveDraft', () => {
     currentTime += 7 * DAY_MS;
 
     expect(await runWrite(listExpiredFiles)).toEqual([]);
+  });
+});
+
+describe('getDraft', () => {
+  const OPEN_DRAFT = { ...EMPTY_DRAFT, chatId: randomUUID() };
+
+  async function getDraftAfter(elapsedMs, draft) {
+    await runWrite(saveDraft, draft);
+    return getDraft(database, currentTime + elapsedMs);
+  }
+
+  it('keeps the open chat before OPEN_CHAT_TIMEOUT_MS', async () => {
+    expect(await getDraftAfter(OPEN_CHAT_TIMEOUT_MS / 2, OPEN_DRAFT)).toEqual(OPEN_DRAFT);
+  });
+
+  it('starts a new chat with the same team after OPEN_CHAT_TIMEOUT_MS', async () => {
+    const newChatSource = { teamId: randomUUID(), sharedItemId: null };
+
+    const draft = await getDraftAfter(OPEN_CHAT_TIMEOUT_MS, { ...OPEN_DRAFT, newChatSource });
+
+    expect(draft).toMatchObject({ chatId: null, newChatSource });
+  });
+
+  it('keeps the chat of an unsent follow-up after OPEN_CHAT_TIMEOUT_MS', async () => {
+    const draft = { ...OPEN_DRAFT, text: 'And in children?' };
+
+    expect(await getDraftAfter(OPEN_CHAT_TIMEOUT_MS, draft)).toEqual(draft);
   });
 });

@@ -27,14 +27,24 @@ export const EMPTY_DRAFT: Draft = {
   imageUrls: [],
 };
 
-export async function getDraft(reader: Reader): Promise<Draft> {
-  const [row] = await reader.selectRows<{ data: string }>('SELECT data FROM drafts');
-  return row ? JSON.parse(row.data) : EMPTY_DRAFT;
+export const OPEN_CHAT_TIMEOUT_MS = 60 * 60 * 1000;
+
+/** After OPEN_CHAT_TIMEOUT_MS without a change, the draft is for a new chat unless it holds an unsent follow-up. */
+export async function getDraft(reader: Reader, currentTime = Date.now()): Promise<Draft> {
+  const [row] = await reader.selectRows<{ data: string; savedAt: number }>(
+    'SELECT data, saved_at AS savedAt FROM drafts',
+  );
+  if (!row) return EMPTY_DRAFT;
+  const draft: Draft = JSON.parse(row.data);
+  const hasQuestion = draft.text.trim() !== '' || draft.imageUrls.length > 0;
+  if (hasQuestion || currentTime - row.savedAt < OPEN_CHAT_TIMEOUT_MS) return draft;
+  return { ...EMPTY_DRAFT, newChatSource: { ...draft.newChatSource, sharedItemId: null } };
 }
 
 export async function saveDraft(transaction: Transaction, draft: Draft): Promise<void> {
   await transaction.runStatement(
-    "INSERT INTO drafts (id, data) VALUES ('question', ?) ON CONFLICT (id) DO UPDATE SET data = excluded.data",
-    [JSON.stringify(draft)],
+    `INSERT INTO drafts (id, data, saved_at) VALUES ('question', ?, ?)
+     ON CONFLICT (id) DO UPDATE SET data = excluded.data, saved_at = excluded.saved_at`,
+    [JSON.stringify(draft), transaction.startTime],
   );
 }

@@ -61,11 +61,11 @@ export async function updateMessage(
 export async function savePartialAnswer(
   transaction: Transaction,
   answerId: string,
-  text: string,
+  { text, sources }: MessageData,
 ): Promise<boolean> {
   const rowCount = await transaction.runStatement(
-    'REPLACE INTO partial_answers (message_id, text) SELECT id, ? FROM messages WHERE id = ?',
-    [text, answerId],
+    'REPLACE INTO partial_answers (message_id, text, sources) SELECT id, ?, ? FROM messages WHERE id = ?',
+    [text, JSON.stringify(sources), answerId],
   );
   return rowCount > 0;
 }
@@ -82,13 +82,13 @@ export async function finishAnswer(
 
 /** Marks as failed the answers that were in progress when the account was last open, with their partial text. */
 export async function failInterruptedMessages(transaction: Transaction): Promise<void> {
-  const answers = await transaction.selectRows<{ id: string; text: string | null }>(
-    `SELECT id, text FROM messages LEFT JOIN partial_answers ON message_id = id
+  const answers = await transaction.selectRows<{ id: string; text: string | null; sources: string | null }>(
+    `SELECT id, text, sources FROM messages LEFT JOIN partial_answers ON message_id = id
      WHERE status IN ('sending', 'streaming')`,
   );
-  for (const { id, text } of answers) {
+  for (const { id, text, sources } of answers) {
     await finishAnswer(transaction, id, {
-      ...(text && { text, sources: [], furtherReadingIds: [] }),
+      ...(text && sources && { text, sources: JSON.parse(sources), furtherReadingIds: [] }),
       status: 'failed',
       failureCode: INTERRUPTED_FAILURE_CODE,
     });

@@ -48,7 +48,12 @@ export const chatRequestSchema = z
   });
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
 
-export const tokenEventSchema = z.object({ text: z.string() });
+export const tokenEventSchema = z.object({
+  text: z.string(),
+  /** The sources whose first marker `text` completes, so that an answer which ends early has them. */
+  sources: z.array(answerSourceSchema).optional(),
+});
+export type TokenEvent = z.infer<typeof tokenEventSchema>;
 
 export const doneEventSchema = z.object({
   finishReason: z.enum(['complete', 'truncated']),

@@ -17,12 +17,13 @@ const SOURCES = [
 describe('listCitedSources', () => {
   it.each([
     ['[1]', [1]],
-    ['[2][1][2]', [1, 2]],
+    ['[2][1][2]', [2, 1]],
     ['[1, 3]', [1, 3]],
-    ['[1-3]', [1, 2, 3]],
-    ['[2–9]', [2, 3]],
+    ['STS [1] says so', [1]],
+    ['INR [2-3].', []],
+    ['[2] L/min, [3]% and [1] °C', []],
     ['[9]', []],
-    ['[3-1] [0-2] [1-50] [1.5]', []],
+    ['[0, 2] [1, 50] [1.5]', []],
     ['[1](https://example.test)', []],
   ])('reads %s as %j', (text, expectedIndexes) => {
     expect(listCitedSources(text, SOURCES).map((source) => source.citationIndex)).toEqual(expectedIndexes);

@@ -1,37 +1,43 @@
 import { MAX_SOURCE_COUNT, type AnswerSource } from './message';
 
-export interface CitationMarker {
+interface CitationMarker {
   /** `text.slice(startIndex, endIndex)` is the marker with its brackets. */
   startIndex: number;
   endIndex: number;
   citationIndexes: number[];
 }
 
-// The lookahead excludes a Markdown link whose label is a number.
-const MARKER_PATTERN = /\[(\d{1,2}(?: ?[,;–-] ?\d{1,2})*)\](?!\(https?:)/g;
+// A range, as in "INR [2-3]", is never a marker: a badge in its place would hide a clinical value.
+const MARKER_PATTERN = /\[(\d{1,2}(?:[,;] ?\d{1,2})*)\]/g;
+// What follows the label of a Markdown link, or a value such as "[4] L/min".
+const LINK_OR_UNIT_PATTERN =
+  /^(?:\(https?:| ?(?:[%°]|(?:m?L|[mkµ]?g|mcg|mmHg|mmol|mEq|I?U|units?|Fr|[cm]m|s|seconds|min|minutes|h|hours)\b))/;
 
-/** Finds markers such as `[1]`, `[1, 2]` and `[1-3]`, whether or not their sources exist. `[1][2]` is two markers. */
+/** Finds markers such as `[1]` and `[1, 2]`, whether or not their sources exist. `[1][2]` is two markers. */
 export function parseCitationMarkers(text: string): CitationMarker[] {
-  return [...text.matchAll(MARKER_PATTERN)].flatMap((match) => {
-    const ranges = (match[1] ?? '').split(/[,;]/).map(expandRange);
-    // Brackets around other values, as in "[32-34] °C", are ordinary text.
-    if (ranges.some((range) => range.length === 0)) return [];
-    const citationIndexes = [...new Set(ranges.flat())];
-    return [{ startIndex: match.index, endIndex: match.index + match[0].length, citationIndexes }];
-  });
+  return [...text.matchAll(MARKER_PATTERN)]
+    .map(({ 0: marker, 1: indexList = '', index }) => ({
+      startIndex: index,
+      endIndex: index + marker.length,
+      citationIndexes: indexList.split(/[,;]/).map(Number),
+    }))
+    .filter(
+      ({ endIndex, citationIndexes }) =>
+        citationIndexes.every((index) => index >= 1 && index <= MAX_SOURCE_COUNT) &&
+        !LINK_OR_UNIT_PATTERN.test(text.slice(endIndex)),
+    );
 }
 
-/** Expands "2" or "1-3". Returns no index for a range that descends or leaves 1 to MAX_SOURCE_COUNT. */
-function expandRange(range: string): number[] {
-  const [first = 0, last = first, ...extraBounds] = range.split(/[–-]/).map(Number);
-  if (first < 1 || last < first || last > MAX_SOURCE_COUNT || extraBounds.length > 0) return [];
-  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
+/** Lists the distinct indexes that `text` cites, in the order of first citation. */
+export function listCitationIndexes(text: string): number[] {
+  return [...new Set(parseCitationMarkers(text).flatMap((marker) => marker.citationIndexes))];
 }
 
-/** Lists those of `sources` that a marker in `text` cites, in the order of `sources`. */
+/** Lists those of `sources` that a marker in `text` cites, in the order of first citation. */
 export function listCitedSources(text: string, sources: readonly AnswerSource[]): AnswerSource[] {
-  const citedIndexes = new Set(parseCitationMarkers(text).flatMap((marker) => marker.citationIndexes));
-  return sources.filter((source) => citedIndexes.has(source.citationIndex));
+  return listCitationIndexes(text).flatMap(
+    (citationIndex) => sources.find((source) => source.citationIndex === citationIndex) ?? [],
+  );
 }
 
 /** Removes each marker and the space before it. */

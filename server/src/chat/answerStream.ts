@@ -1,9 +1,12 @@
 import {
   ANSWER_IDLE_TIMEOUT_MS,
+  listCitedSources,
   MAX_ANSWER_LENGTH,
   removeUnstorableCharacters,
   truncateText,
+  type AnswerSource,
   type DoneEvent,
+  type TokenEvent,
 } from '@primed/domain';
 import { ApiError } from '../errors';
 import { AssistantRateLimitError, type AssistantClient, type AssistantRequest } from './assistantClient';
@@ -45,6 +48,19 @@ export async function relayAnswer(
   } finally {
     clearTimeout(idleTimer);
   }
+}
+
+/** Returns a function that converts each token of one answer to its event, with the `sources` that it first cites. */
+export function createTokenEventBuilder(sources: AnswerSource[]): (text: string) => TokenEvent {
+  let answerText = '';
+  let unsentSources = sources;
+  return (text) => {
+    answerText += text;
+    const newSources = text.includes(']') ? listCitedSources(answerText, unsentSources) : [];
+    if (newSources.length === 0) return { text };
+    unsentSources = unsentSources.filter((source) => !newSources.includes(source));
+    return { text, sources: newSources };
+  };
 }
 
 /** A surrogate pair can span two tokens, so the sanitizer holds a trailing high surrogate until the next one. */

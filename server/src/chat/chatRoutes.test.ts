@@ -128,6 +128,12 @@ describe('responses of the model', () => {
     expect([response.statusCode, response.json().code]).toEqual([expectedStatus, expectedCode]);
   });
 
+  it('sends a source only with the token that completes its first marker', async () => {
+    const { events } = await askWithTokens(['Over 480 s [', '1].', ' Repeat it [1].']);
+
+    expect(events.slice(0, 3).map((event) => event.sources?.length)).toEqual([undefined, 1, undefined]);
+  });
+
   it('returns 502 for an answer without text', async () => {
     expect((await askWithTokens([])).response.statusCode).toBe(502);
   });

@@ -1,10 +1,10 @@
 import sse from '@fastify/sse';
-import { chatRequestSchema, type ChatRequest, type DoneEvent } from '@primed/domain';
+import { chatRequestSchema, type ChatRequest, type DoneEvent, type TokenEvent } from '@primed/domain';
 import { DAY_MS, MINUTE_MS } from '../clock';
 import type { Dependencies, Server } from '../dependencies';
 import { toApiError } from '../errors';
 import { consumeRateLimit, type RateLimit } from '../rateLimit';
-import { relayAnswer } from './answerStream';
+import { createTokenEventBuilder, relayAnswer } from './answerStream';
 import { buildAssistantMessages, selectImages, sumSizeBytes } from './assistantMessages';
 import { createMemoryQuota } from './memoryQuota';
 import { retrieveSources } from './retrieval/retrieveSources';
@@ -15,8 +15,9 @@ import { buildSystemPrompt } from './systemPrompt';
 const MAX_OPEN_IMAGE_BYTES = 64 * 1024 * 1024;
 
 const ROUTE_DESCRIPTION =
-  'Streams server-sent events: `token { text }`, then `done { finishReason, sources, furtherReadingIds }` or ' +
-  '`error { code }`. A failure before the first token is an HTTP error instead.';
+  'Streams server-sent events: `token { text, sources? }`, then ' +
+  '`done { finishReason, sources, furtherReadingIds }` or `error { code }`. ' +
+  'A failure before the first token is an HTTP error instead.';
 
 export async function registerChatRoutes(server: Server, dependencies: Dependencies): Promise<void> {
   const { database, mediaStorage, assistantClient, settings } = dependencies;
@@ -32,7 +33,7 @@ export async function registerChatRoutes(server: Server, dependencies: Dependenc
     userId: string,
     chatRequest: ChatRequest,
     signal: AbortSignal,
-    sendToken: (text: string) => Promise<void>,
+    sendToken: (event: TokenEvent) => Promise<void>,
   ): Promise<DoneEvent> {
     for (const limit of rateLimits) await consumeRateLimit(dependencies, limit, userId);
 
@@ -46,7 +47,10 @@ export async function registerChatRoutes(server: Server, dependencies: Dependenc
     const messages = await buildAssistantMessages(mediaStorage, chatRequest, images);
 
     const systemPrompt = buildSystemPrompt(source, sources);
-    const finishReason = await relayAnswer(assistantClient, { systemPrompt, messages, signal }, sendToken);
+    const buildTokenEvent = createTokenEventBuilder(sources);
+    const finishReason = await relayAnswer(assistantClient, { systemPrompt, messages, signal }, (text) =>
+      sendToken(buildTokenEvent(text)),
+    );
     return { finishReason, sources, furtherReadingIds };
   }
 
@@ -62,8 +66,8 @@ export async function registerChatRoutes(server: Server, dependencies: Dependenc
       if (reply.raw.destroyed) return;
 
       try {
-        const doneEvent = await answerQuestion(request.userId, request.body, closeController.signal, (text) =>
-          reply.sse.send({ event: 'token', data: { text } }),
+        const doneEvent = await answerQuestion(request.userId, request.body, closeController.signal, (data) =>
+          reply.sse.send({ event: 'token', data }),
         );
         await reply.sse.send({ event: 'done', data: doneEvent });
       } catch (thrownValue) {

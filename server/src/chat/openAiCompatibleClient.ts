@@ -9,7 +9,7 @@ import {
   type AssistantMessage,
 } from './assistantClient';
 
-export interface OpenAiCompatibleOptions {
+interface OpenAiCompatibleOptions {
   baseUrl: string;
   model: string;
   apiKey: string;

@@ -3,7 +3,7 @@ import type { Dependencies } from '../dependencies';
 import type { Media } from '../media/mediaAccess';
 import { extractPdfText } from './extractPdfText';
 
-export interface PdfTextSummary {
+interface PdfTextSummary {
   status: PdfTextStatus;
   pageCount: number | null;
 }

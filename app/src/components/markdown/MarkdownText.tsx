@@ -17,7 +17,7 @@ interface MarkdownTextProps extends Omit<TextProps, 'children'> {
 
 export function MarkdownText({ spans, ...props }: MarkdownTextProps): ReactNode {
   const styles = useStyles();
-  const renderText = use(TextRendererContext);
+  const renderText = use(TextRendererContext) ?? ((text) => text);
   return (
     <Text {...props}>
       {spans.map(({ text, url, isBold, isItalic, isCode, isStrikethrough }, index) => (
@@ -33,11 +33,16 @@ export function MarkdownText({ spans, ...props }: MarkdownTextProps): ReactNode 
           ]}
           onPress={url ? () => openWebPage(url) : undefined}
         >
-          {renderText ? renderText(text) : text}
+          {renderText(insertNoBreakSpaces(text))}
         </NativeText>
       ))}
     </Text>
   );
+}
+
+/** Prevents a line break inside a temperature such as "30 °C". */
+function insertNoBreakSpaces(text: string): string {
+  return text.replaceAll(' °', '\u00a0°');
 }
 
 const useStyles = createStyles((colors) => ({

@@ -15,15 +15,17 @@ export const CHATS_MIGRATION = `
   ${defineSearchIndex('messages', [1, 2, 3])}
   ${defineFileReferences('messages', "new.data -> 'imageUrls'")}
 
-  -- The text so far of an answer in progress. Kept apart so that saving it reindexes and refetches nothing.
+  -- The content so far of an answer in progress. Kept apart so that saving it reindexes and refetches nothing.
   CREATE TABLE partial_answers (
     message_id TEXT PRIMARY KEY REFERENCES messages (id) ON DELETE CASCADE,
-    text TEXT NOT NULL
+    text TEXT NOT NULL,
+    sources TEXT NOT NULL
   );
 
   CREATE TABLE drafts (
     id TEXT PRIMARY KEY CHECK (id = 'question'),
-    data TEXT NOT NULL
+    data TEXT NOT NULL,
+    saved_at INTEGER NOT NULL
   );
   ${defineFileReferences('drafts', "new.data -> 'imageUrls'")}
 `;

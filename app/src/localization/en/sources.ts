@@ -6,9 +6,7 @@ export const sources = {
   page: 'page {{pageNumber}}',
   furtherReading: 'Further reading',
   noSource: 'No source from the library backs this answer.',
-  sourcesUnavailable: 'The answer ended before its sources arrived.',
   unsupportedNumbers: 'Not found in the cited text: {{numbers}}',
-  incomplete: 'This answer is incomplete.',
   kinds: {
     guideline: 'Guideline',
     protocol: 'Team protocol',

@@ -1,4 +1,4 @@
-import { findGuideline, type MessageData } from '@primed/domain';
+import { findGuideline, listCitedSources, type MessageData } from '@primed/domain';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -10,7 +10,6 @@ import { SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 import { useAppNavigation } from '../../navigation/screenParams';
 import { formatIssuer } from '../guidelines/formatIssuer';
-import { orderCitedSources } from './citationNumbers';
 import { ReferenceRow } from './ReferenceRow';
 import { formatEvidenceNotice } from './sourceLabels';
 import { SourceRow } from './SourceRow';
@@ -25,7 +24,7 @@ export function AnswerReferences({ message, onSelectCitation }: AnswerReferences
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const citedSources = orderCitedSources(message);
+  const citedSources = listCitedSources(message.text, message.sources);
   const notice = formatEvidenceNotice(message);
   const furtherReading = message.furtherReadingIds.flatMap((id) => findGuideline(id) ?? []);
   return (

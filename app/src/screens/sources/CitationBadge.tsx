@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { TONES } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
-import { useTheme } from '../../constants/theme';
+import { createStyles } from '../../constants/theme';
 import { MAX_FONT_SCALE } from '../../constants/typography';
 
 const BADGE_SIZE = 18;
@@ -20,29 +19,24 @@ const HIT_SLOP = { top: 8, bottom: 22, left: 0, right: 22 };
 
 interface CitationBadgeProps {
   displayNumber: number;
-  /** Undefined while the answer's sources have not arrived. */
-  onPress?(): void;
+  onPress(): void;
 }
 
 /** A numbered badge for use inside a Text. */
 export function CitationBadge({ displayNumber, onPress }: CitationBadgeProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const { foreground, background } = TONES[onPress ? 'accent' : 'neutral'];
   const width = (BADGE_SIZE + (displayNumber > 9 ? DIGIT_WIDTH : 0)) * scale;
   return (
     <Touchable
       aria-label={t('sources.badgeLabel', { number: displayNumber })}
-      disabled={!onPress}
       hitSlop={HIT_SLOP}
       style={{ width: width + BADGE_MARGIN, height: HEIGHT_ABOVE_BASELINE * scale }}
       onPress={onPress}
     >
-      <View
-        style={[styles.badge, { width, height: BADGE_SIZE * scale, backgroundColor: colors[background] }]}
-      >
-        <Text variant="badge" color={foreground}>
+      <View style={[styles.badge, { width, height: BADGE_SIZE * scale }]}>
+        <Text variant="badge" color="accent">
           {displayNumber}
         </Text>
       </View>
@@ -50,7 +44,7 @@ export function CitationBadge({ displayNumber, onPress }: CitationBadgeProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   badge: {
     position: 'absolute',
     top: 0,
@@ -58,5 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.badge,
+    backgroundColor: colors.accentContainer,
   },
-});
+}));

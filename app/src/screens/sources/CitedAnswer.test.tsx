@@ -11,7 +11,7 @@ import { buildAnswer, GUIDELINE_SOURCE, TEAM_SOURCE } from './testing/answerFixt
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
-const STREAMING = { status: 'streaming', finishReason: null, sources: [] };
+const STREAMING = { status: 'streaming', finishReason: null };
 const ITEM = {
   id: TEAM_SOURCE.id,
   teamId: TEAM_SOURCE.teamId,
@@ -114,10 +114,17 @@ describe('CitedAnswer', () => {
     expect(openBrowserAsync).toHaveBeenCalledWith('https://example.test/a');
   });
 
-  it('makes no claim about sources while the answer streams', async () => {
+  it('shows the passage of a badge while the answer streams', async () => {
     await renderAnswer(STREAMING);
 
-    expect(screen.getByRole('button', { name: 'Citation 1' })).toBeDisabled();
+    await pressButton('Citation 2');
+
+    expect(await screen.findByText(GUIDELINE_SOURCE.passage)).toBeOnTheScreen();
+  });
+
+  it('makes no claim about sources while the answer streams', async () => {
+    await renderAnswer({ ...STREAMING, text: 'Keep the', sources: [] });
+
     expect(screen.queryByText(/source/i)).toBeNull();
   });
 

@@ -1,9 +1,8 @@
-import type { AnswerSource, MessageData } from '@primed/domain';
+import { isRecordComplete, listCitedSources, type AnswerSource, type MessageData } from '@primed/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { playSelectionHaptic } from '../../services/haptics';
 import { AnswerReferences } from './AnswerReferences';
-import { isStreaming, orderCitedSources } from './citationNumbers';
 import { CitedMarkdown } from './CitedMarkdown';
 import { SourceSheet } from './SourceSheet';
 
@@ -21,7 +20,7 @@ export function CitedAnswer({ message, question }: CitedAnswerProps): ReactNode 
 
   function selectCitation(displayNumber: number): void {
     playSelectionHaptic();
-    setSelectedSource(orderCitedSources(message)[displayNumber - 1]);
+    setSelectedSource(listCitedSources(message.text, message.sources)[displayNumber - 1]);
     setIsSheetVisible(true);
   }
 
@@ -29,7 +28,7 @@ export function CitedAnswer({ message, question }: CitedAnswerProps): ReactNode 
   return (
     <View>
       <CitedMarkdown message={message} onSelectCitation={selectCitation} />
-      {!isStreaming(message) && <AnswerReferences message={message} onSelectCitation={selectCitation} />}
+      {isRecordComplete(message) && <AnswerReferences message={message} onSelectCitation={selectCitation} />}
       {selectedSource && (
         <SourceSheet
           source={selectedSource}

@@ -1,23 +1,20 @@
-import type { MessageData } from '@primed/domain';
-import { createContext, Fragment, use, useMemo, type ReactNode } from 'react';
+import { isRecordComplete, listCitedSources, type AnswerSource, type MessageData } from '@primed/domain';
+import { createContext, Fragment, use, type ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
 import { Markdown } from '../../components/markdown/Markdown';
 import { closeOpenMarkup, hidePendingMarkup } from '../../services/markdown/partialMarkdown';
 import { CitationBadge } from './CitationBadge';
-import {
-  isStreaming,
-  listCitationIndexes,
-  orderCitedSources,
-  resolveMarkers,
-  splitAtMarkers,
-  type CitedSegment,
-} from './citationNumbers';
+import { resolveMarkers, splitAtMarkers, type CitedSegment } from './citationNumbers';
+
+/** Forbids a line break between a badge and the word before it. */
+const WORD_JOINER = '\u2060';
 
 interface Citations {
-  orderedIndexes: number[];
-  onSelect?(displayNumber: number): void;
+  citedSources: AnswerSource[];
+  onSelectCitation?(displayNumber: number): void;
 }
 
-const CitationsContext = createContext<Citations>({ orderedIndexes: [] });
+const CitationsContext = createContext<Citations>({ citedSources: [] });
 
 interface CitedMarkdownProps {
   message: MessageData;
@@ -26,24 +23,11 @@ interface CitedMarkdownProps {
 
 /** The text of an answer, with a badge for each citation. */
 export function CitedMarkdown({ message, onSelectCitation }: CitedMarkdownProps): ReactNode {
-  // Sources arrive after the last token. Until then every marker gets a number, but no badge can be pressed.
-  const isPending = isStreaming(message);
-  const onSelect = isPending ? undefined : onSelectCitation;
-  const orderedIndexes = isPending
-    ? listCitationIndexes(message.text)
-    : orderCitedSources(message).map((source) => source.citationIndex);
-
-  // Compared by value, so that a token without a new citation renders no earlier badge again.
-  const indexesJson = JSON.stringify(orderedIndexes);
-  const citations = useMemo(
-    () => ({ orderedIndexes: JSON.parse(indexesJson), onSelect }),
-    [indexesJson, onSelect],
-  );
-
+  const { text, sources } = message;
   return (
-    <CitationsContext value={citations}>
+    <CitationsContext value={{ citedSources: listCitedSources(text, sources), onSelectCitation }}>
       <Markdown
-        text={isPending ? hidePendingMarkup(message.text) : closeOpenMarkup(message.text)}
+        text={isRecordComplete(message) ? closeOpenMarkup(text) : hidePendingMarkup(text)}
         renderText={renderCitedText}
       />
     </CitationsContext>
@@ -60,18 +44,17 @@ function renderCitedText(text: string): ReactNode {
 }
 
 function MarkerGroup({ segment }: { segment: CitedSegment }): ReactNode {
-  const { orderedIndexes, onSelect } = use(CitationsContext);
+  const { citedSources, onSelectCitation } = use(CitationsContext);
   const { leadingSpace, markerText, punctuation } = segment;
-  const { displayNumbers, unmatchedText } = resolveMarkers(markerText, orderedIndexes);
+  const { displayNumbers, unmatchedText } = resolveMarkers(markerText, citedSources);
   return (
     <>
       {unmatchedText === '' ? punctuation : leadingSpace + unmatchedText + punctuation}
       {displayNumbers.map((displayNumber) => (
-        <CitationBadge
-          key={displayNumber}
-          displayNumber={displayNumber}
-          onPress={onSelect && (() => onSelect(displayNumber))}
-        />
+        <NativeText key={displayNumber} numberOfLines={1}>
+          {WORD_JOINER}
+          <CitationBadge displayNumber={displayNumber} onPress={() => onSelectCitation?.(displayNumber)} />
+        </NativeText>
       ))}
     </>
   );

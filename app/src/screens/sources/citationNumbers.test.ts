@@ -1,5 +1,6 @@
+import { listCitedSources } from '@primed/domain';
 import { describe, expect, it } from 'vitest';
-import { orderCitedSources, renumberMarkers } from './citationNumbers';
+import { renumberMarkers } from './citationNumbers';
 import { buildAnswer } from './testing/answerFixtures';
 
 describe('renumberMarkers with sources 2 and 5', () => {
@@ -12,6 +13,6 @@ describe('renumberMarkers with sources 2 and 5', () => {
     ['Flow [6-8] L/min at [32-34] °C', 'Flow [6-8] L/min at [32-34] °C'],
     ['a [2].5 mg', 'a [1].5 mg'],
   ])('rewrites %j as %j', (text, expectedText) => {
-    expect(renumberMarkers(text, orderCitedSources(buildAnswer({ text })))).toBe(expectedText);
+    expect(renumberMarkers(text, listCitedSources(text, buildAnswer().sources))).toBe(expectedText);
   });
 });

@@ -1,4 +1,4 @@
-import { listCitedSources, parseCitationMarkers, type AnswerSource, type MessageData } from '@primed/domain';
+import { listCitationIndexes, parseCitationMarkers, type AnswerSource } from '@primed/domain';
 
 /** A run of text and the markers that follow it. */
 export interface CitedSegment {
@@ -16,22 +16,6 @@ interface TextRange {
 }
 
 const PUNCTUATION_PATTERN = /^[.,;:](?=\s|$)/;
-
-export function isStreaming({ status }: MessageData): boolean {
-  return status === 'sending' || status === 'streaming';
-}
-
-/** Lists the distinct indexes that `text` cites, in the order of first citation. */
-export function listCitationIndexes(text: string): number[] {
-  return [...new Set(parseCitationMarkers(text).flatMap((marker) => marker.citationIndexes))];
-}
-
-/** Lists the cited sources in the order of first citation. A source's display number is its position plus 1. */
-export function orderCitedSources({ text, sources }: Pick<MessageData, 'text' | 'sources'>): AnswerSource[] {
-  return listCitationIndexes(text).flatMap(
-    (citationIndex) => sources.find((source) => source.citationIndex === citationIndex) ?? [],
-  );
-}
 
 /** Splits `text` after each run of adjacent markers, such as `[1]` or `[2][3]`. */
 export function splitAtMarkers(text: string): CitedSegment[] {
@@ -62,19 +46,20 @@ function listMarkerRuns(text: string): TextRange[] {
 }
 
 /**
- * Returns the ascending display numbers of the markers in `markerText`, given the cited indexes in display order.
- * An index outside `orderedIndexes` stays in `unmatchedText`: it may be a value, as in "[4-6] L/min".
+ * Returns the ascending display numbers of the markers in `markerText`. A source's display number is its index in
+ * `citedSources` plus 1. A number that matches no source stays in `unmatchedText`, because it may be a value.
  */
 export function resolveMarkers(
   markerText: string,
-  orderedIndexes: number[],
+  citedSources: AnswerSource[],
 ): { displayNumbers: number[]; unmatchedText: string } {
   const citationIndexes = listCitationIndexes(markerText);
-  const displayNumbers = orderedIndexes.flatMap((citationIndex, position) =>
-    citationIndexes.includes(citationIndex) ? position + 1 : [],
+  const sourceIndexes = citedSources.map((source) => source.citationIndex);
+  const displayNumbers = sourceIndexes.flatMap((citationIndex, index) =>
+    citationIndexes.includes(citationIndex) ? index + 1 : [],
   );
   if (displayNumbers.length === 0) return { displayNumbers, unmatchedText: markerText };
-  const unmatchedIndexes = citationIndexes.filter((citationIndex) => !orderedIndexes.includes(citationIndex));
+  const unmatchedIndexes = citationIndexes.filter((citationIndex) => !sourceIndexes.includes(citationIndex));
   return {
     displayNumbers,
     unmatchedText: unmatchedIndexes.length > 0 ? `[${unmatchedIndexes.join(', ')}]` : '',
@@ -83,22 +68,11 @@ export function resolveMarkers(
 
 /** Rewrites the markers of `text` with the display numbers of `citedSources`. */
 export function renumberMarkers(text: string, citedSources: AnswerSource[]): string {
-  const orderedIndexes = citedSources.map((source) => source.citationIndex);
   return splitAtMarkers(text)
     .map((segment) => {
-      const { displayNumbers, unmatchedText } = resolveMarkers(segment.markerText, orderedIndexes);
+      const { displayNumbers, unmatchedText } = resolveMarkers(segment.markerText, citedSources);
       const markerText = displayNumbers.map((number) => `[${number}]`).join('') + unmatchedText;
       return segment.text + segment.leadingSpace + markerText + segment.punctuation;
-    })
-    .join('');
-}
-
-/** Removes the markers of `text`, except a range that matches none of `citedSources` and so may be a value. */
-export function removeMarkers(text: string, citedSources: AnswerSource[]): string {
-  return splitAtMarkers(text)
-    .map(({ text: leadingText, leadingSpace, markerText, punctuation }) => {
-      const isValue = /[–-]/.test(markerText) && listCitedSources(markerText, citedSources).length === 0;
-      return leadingText + (isValue ? leadingSpace + markerText : '') + punctuation;
     })
     .join('');
 }

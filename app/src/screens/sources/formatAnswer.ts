@@ -1,8 +1,15 @@
-import { collapseWhitespace, findGuideline, type AnswerSource, type MessageData } from '@primed/domain';
+import {
+  collapseWhitespace,
+  findGuideline,
+  listCitedSources,
+  removeCitationMarkers,
+  type AnswerSource,
+  type MessageData,
+} from '@primed/domain';
 import { t } from '../../localization/i18n';
 import { convertMarkdownToText } from '../../services/markdown/convertMarkdownToText';
 import { closeOpenMarkup } from '../../services/markdown/partialMarkdown';
-import { orderCitedSources, removeMarkers, renumberMarkers } from './citationNumbers';
+import { renumberMarkers } from './citationNumbers';
 import { formatEvidenceNotice, formatSourceDetails } from './sourceLabels';
 
 const LIST_SYMBOL_PATTERN = /[•☐☑] /g;
@@ -10,7 +17,7 @@ const LINK_ADDRESS_PATTERN = / \(https?:\S+\)/g;
 
 /** Returns the answer with the citation numbers, sources and notices that the screen shows, then the footer. */
 export function formatAnswerAsMarkdown(message: MessageData): string {
-  const citedSources = orderCitedSources(message);
+  const citedSources = listCitedSources(message.text, message.sources);
   return joinParagraphs([
     renumberMarkers(closeOpenMarkup(message.text), citedSources),
     formatIncompleteNotice(message),
@@ -26,7 +33,7 @@ export function formatAnswerAsText(message: MessageData): string {
 
 /** Returns the answer without markup, markers or sources. Operators stay, for `toSpokenText` to spell out. */
 export function formatAnswerForSpeech(message: MessageData): string {
-  const text = removeMarkers(convertMarkdownToText(closeOpenMarkup(message.text)), message.sources)
+  const text = removeCitationMarkers(convertMarkdownToText(closeOpenMarkup(message.text)))
     .replace(LIST_SYMBOL_PATTERN, '')
     .replace(LINK_ADDRESS_PATTERN, '');
   return joinParagraphs([
@@ -39,7 +46,7 @@ export function formatAnswerForSpeech(message: MessageData): string {
 
 function formatIncompleteNotice({ status, finishReason }: MessageData): string | undefined {
   const isIncomplete = status !== 'done' || finishReason === 'stopped' || finishReason === 'truncated';
-  return isIncomplete ? t('sources.incomplete') : undefined;
+  return isIncomplete ? t('ask.answer.incomplete') : undefined;
 }
 
 function formatSourceList(citedSources: AnswerSource[]): string | undefined {

@@ -2,7 +2,7 @@ import { parseTerms, splitWords, type Term } from '@primed/domain';
 import type { TextSegment } from '../../services/textSearch';
 
 // A number with its separators, or a word with its hyphens, so that neither is highlighted in part.
-const WORD_PATTERN = /\d+(?:[.,]\d+)*|\p{L}[\p{L}\p{N}\p{M}]*(?:-\p{L}[\p{L}\p{N}\p{M}]*)*/gu;
+const WORD_PATTERN = /\d+(?:[.,]\d+)*|[a-zà-öø-ÿα-ω](?:-?[a-zà-öø-ÿα-ω]|[\d²³₀-₉])*/gi;
 
 const MIN_PREFIX_LENGTH = 4;
 

@@ -62,6 +62,27 @@ describe('an answer in progress', () => {
     expect((await device.waitForAnswer()).data).toMatchObject({ text: 'Keep the', finishReason: 'stopped' });
   });
 
+  it.each([
+    ['it is stopped', (device, { chatId }) => device.service.stopAnswer(chatId)],
+    ['the model fails', (_device, { modelCall }) => modelCall.throwError()],
+  ])('keeps the sources cited so far when %s', async (_name, endAnswer) => {
+    const device = await openChatDevice(server);
+
+    endAnswer(device, await device.streamPartialAnswer('Above 480 s [1]. The'));
+
+    expect((await device.waitForAnswer()).data.sources).toMatchObject([{ id: 'sts-anticoagulation-2018' }]);
+  });
+
+  it('keeps the sources cited so far at the launch after a kill', async () => {
+    const device = await openChatDevice(server);
+    const { chatId } = await device.streamPartialAnswer('Above 480 s [1]. The');
+
+    await device.database.runTransaction(failInterruptedMessages);
+
+    const [, answer] = await listMessages(device.database, chatId);
+    expect(answer.data.sources).toMatchObject([{ id: 'sts-anticoagulation-2018' }]);
+  });
+
   it('is failed with its question and partial text at the launch after a kill', async () => {
     const device = await openChatDevice(server);
     const { chatId, modelCall } = await device.streamPartialAnswer('Keep the');

@@ -2,8 +2,10 @@ import {
   listCitedSources,
   MAX_ANSWER_LENGTH,
   truncateText,
+  type AnswerSource,
   type DoneEvent,
   type MessageData,
+  type TokenEvent,
 } from '@primed/domain';
 import { toSourceFields } from '../../database/chats';
 import { GENERAL_SOURCE, type SourceSelection } from '../../database/drafts';
@@ -58,6 +60,7 @@ export function startAnswerRequest(
     createThrottle(() => onUpdate(getCurrentData()), UPDATE_INTERVAL_MS),
     createThrottle(savePartialText, SAVE_INTERVAL_MS),
   ];
+  const receivedSources: AnswerSource[] = [];
   let receivedText = '';
   let abortResult: Partial<MessageData> | undefined;
 
@@ -65,7 +68,8 @@ export function startAnswerRequest(
   function getCurrentData(): MessageData {
     if (!receivedText) return answer.data;
     const text = truncateText(receivedText, MAX_ANSWER_LENGTH);
-    return { ...answer.data, status: 'streaming', text, sources: [], furtherReadingIds: [] };
+    const sources = listCitedSources(text, receivedSources);
+    return { ...answer.data, status: 'streaming', text, sources, furtherReadingIds: [] };
   }
 
   function abortRequest(result: Partial<MessageData>): void {
@@ -73,17 +77,18 @@ export function startAnswerRequest(
     abortController.abort();
   }
 
-  function appendToken(text: string): void {
+  function appendToken({ text, sources = [] }: TokenEvent): void {
     receivedText += text;
+    receivedSources.push(...sources);
     throttles.forEach((throttle) => throttle.requestCall());
   }
 
   async function savePartialText(): Promise<void> {
     if (!receivedText) return;
     try {
-      const { text } = getCurrentData();
+      const data = getCurrentData();
       const isSaved = await database.runTransaction((transaction) =>
-        savePartialAnswer(transaction, answer.id, text),
+        savePartialAnswer(transaction, answer.id, data),
       );
       if (!isSaved) abortRequest(STOPPED);
     } catch {
@@ -133,7 +138,7 @@ async function requestAnswer(
   answer: Message,
   source: SourceSelection,
   signal: AbortSignal,
-  onToken: (text: string) => void,
+  onToken: (event: TokenEvent) => void,
 ): Promise<DoneEvent> {
   const { chatId } = answer.data;
   const turns = groupIntoTurns(await listMessages(context.database, chatId));

@@ -18,7 +18,7 @@ function startStream({ sessionToken = token, ...transport } = {}) {
   const api = createApiClient({ baseUrl: server.url, token: sessionToken, onUnauthorized });
   const outcome = streamAnswer({ api, fetch, ...transport }, REQUEST, {
     signal: abortController.signal,
-    onToken: (text) => tokens.push(text),
+    onToken: ({ text }) => tokens.push(text),
   }).catch((error) => error);
   return { tokens, outcome, onUnauthorized, abortController };
 }

@@ -5,6 +5,7 @@ import {
   tokenEventSchema,
   type ChatRequest,
   type DoneEvent,
+  type TokenEvent,
 } from '@primed/domain';
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { fetch as expoFetch } from 'expo/fetch';
@@ -20,7 +21,7 @@ export interface ChatTransport {
 
 interface StreamOptions {
   signal: AbortSignal;
-  onToken(text: string): void;
+  onToken(event: TokenEvent): void;
 }
 
 /** Calls POST /chat and resolves with its `done` event. Every other end, an abort included, throws an AppError. */
@@ -42,10 +43,10 @@ export async function streamAnswer(
           idleTimeoutMs,
         );
       }
-      function handleToken(text: string): void {
+      function handleToken(event: TokenEvent): void {
         if (requestController.signal.aborted) return;
         restartIdleTimer();
-        onToken(text);
+        onToken(event);
       }
 
       if (signal.aborted) return reject(signal.reason);
@@ -91,7 +92,7 @@ async function openEventStream(
 
 async function readEvents(
   body: ReadableStream<Uint8Array>,
-  onToken: (text: string) => void,
+  onToken: (event: TokenEvent) => void,
 ): Promise<DoneEvent> {
   const reader = body.getReader();
   const decoder = new TextDecoder();
@@ -101,7 +102,7 @@ async function readEvents(
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     parser.feed(decoder.decode(chunk.value, { stream: true }));
     for (const { event, data } of events.splice(0)) {
-      if (event === 'token') onToken(parseEventData(tokenEventSchema, data).text);
+      if (event === 'token') onToken(parseEventData(tokenEventSchema, data));
       if (event === 'done') return parseEventData(doneEventSchema, data);
       if (event === 'error')
         throw new AppError(parseEventData(errorEventSchema, data).code, 'POST /chat sent an error event');

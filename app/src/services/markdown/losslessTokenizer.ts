@@ -1,21 +1,23 @@
 import { Tokenizer, type Tokens } from 'marked';
 
+// Patterns with Unicode properties are compiled at run time: in a literal each adds 6 KB of Hermes bytecode.
+
 // The contexts in which "*", "_" and "~" are not emphasis delimiters.
 const LITERAL_DELIMITER_PATTERNS = [
   // An escape, a code span or a link destination.
   /\\.|`[^`]*`|\]\(https?:[^)]*\)/g,
   // Multiplication, as in 2.4*1.9 or (a+b)*[Hb].
-  /[\p{L}\p{N})\]%]\*(?=[\p{L}\p{N}(]|[-−.]\d|\[\D)/gu,
+  new RegExp(String.raw`[\p{L}\p{N})\]%]\*(?=[\p{L}\p{N}(]|[-−.]\d|\[\D)`, 'gu'),
   // Unevenly spaced multiplication, as in 2.4 *BSA* 10.
   / \*[A-Z\d.^]+\*(?= \d)/g,
   // An exponent or a range, as in 10**9 or 32~~34.
-  /[\p{L}\p{N})](?:\*\*|~~)(?=\d)/gu,
+  new RegExp(String.raw`[\p{L}\p{N})](?:\*\*|~~)(?=\d)`, 'gu'),
 ];
-const OPERAND_END_PATTERN = /[\p{L}\p{N})]/u;
+const OPERAND_END_PATTERN = new RegExp(String.raw`[\p{L}\p{N})]`, 'u');
 
 // A quotation starts like a sentence. "> 480 s", ">= 2" and "> baseline" are comparisons.
-const QUOTE_START_PATTERN = /^ *> +[*_]*(?:["“]|\p{Lu}[\p{Ll} ])/u;
-const QUOTE_LINE_PATTERN = /^ *>(?: *$| +(?:(?:[-*]|\d+[.)]) +)?[*_"“]*\p{L})/u;
+const QUOTE_START_PATTERN = /^ *> +[*_]*(?:["“]|[A-Z][a-z ])/;
+const QUOTE_LINE_PATTERN = /^ *>(?: *$| +(?:(?:[-*]|\d+[.)]) +)?[*_"“]*[a-z])/i;
 
 // marked recurses once per level, so unlimited nesting overflows the stack.
 const MAX_LIST_DEPTH = 6;
