@@ -94,6 +94,7 @@ export function Composer({
         <QuestionInput
           ref={inputRef}
           value={text}
+          interimLength={dictation.interimLength}
           readOnly={submission.isPending}
           isFollowUp={isFollowUp}
           hasPhotos={imageUrls.length > 0}

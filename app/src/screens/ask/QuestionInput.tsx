@@ -1,7 +1,7 @@
 import { MAX_QUESTION_LENGTH } from '@primed/domain';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { TextInput, type TextInputProps } from '../../components/TextInput';
 import { SHORT_SCREEN_HEIGHT, SIZE, SPACING } from '../../constants/layout';
@@ -15,16 +15,26 @@ const NARROW_WINDOW_WIDTH = 370;
 
 interface QuestionInputProps extends TextInputProps {
   value: string;
+  /** The length of the end of `value` that dictation can still revise. It is shown in gray. */
+  interimLength: number;
   isFollowUp: boolean;
   hasPhotos: boolean;
 }
 
 /** A field that grows with its text to the full width, and to a height that leaves room for the keyboard. */
-export function QuestionInput({ isFollowUp, hasPhotos, ...props }: QuestionInputProps): ReactNode {
+export function QuestionInput({
+  interimLength,
+  isFollowUp,
+  hasPhotos,
+  ...props
+}: QuestionInputProps): ReactNode {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
+  const copyRef = useRef<ScrollView>(null);
   const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const isInline = props.value.length <= (isNarrow ? MAX_INLINE_LENGTH / 2 : MAX_INLINE_LENGTH);
+  const hasInterimText = interimLength > 0;
+  const interimIndex = props.value.length - interimLength;
 
   function getPlaceholder(): string {
     if (hasPhotos) return t('ask.composer.photoPlaceholder');
@@ -33,24 +43,32 @@ export function QuestionInput({ isFollowUp, hasPhotos, ...props }: QuestionInput
   }
 
   // An invisible copy of the text sets the height, so that dictating and clearing resize the field as typing does.
+  // The input has one color, so the copy is shown in its place while there is interim text.
   return (
     <View
       style={[
-        styles.container,
         isInline ? styles.inline : styles.fullWidth,
         { maxHeight: height < SHORT_SCREEN_HEIGHT ? 88 : 154 },
       ]}
     >
-      <Text aria-hidden style={[styles.text, styles.invisible]}>
-        {`${props.value || getPlaceholder()} `}
-      </Text>
+      <ScrollView
+        ref={copyRef}
+        aria-hidden
+        showsVerticalScrollIndicator={false}
+        onContentSizeChange={() => copyRef.current?.scrollToEnd({ animated: false })}
+      >
+        <Text style={[styles.text, !hasInterimText && styles.invisible]}>
+          {props.value ? props.value.slice(0, interimIndex) : getPlaceholder()}
+          <Text color="textSecondary">{`${props.value.slice(interimIndex)} `}</Text>
+        </Text>
+      </ScrollView>
       <TextInput
         multiline
         aria-label={t('ask.composer.label')}
         placeholder={getPlaceholder()}
         maxLength={MAX_QUESTION_LENGTH}
         textAlignVertical="top"
-        style={[styles.text, StyleSheet.absoluteFill]}
+        style={[styles.text, StyleSheet.absoluteFill, hasInterimText && styles.transparentText]}
         {...props}
       />
     </View>
@@ -77,7 +95,6 @@ export function CharacterCounter({ length }: { length: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: 'hidden' },
   // Overlaps the row of buttons that follows, between its one leading and two trailing buttons.
   inline: {
     marginLeft: SIZE.touchTarget,
@@ -92,5 +109,6 @@ const styles = StyleSheet.create({
     paddingVertical: (SIZE.touchTarget - TEXT_VARIANTS.body.lineHeight) / 2,
   },
   invisible: { opacity: 0 },
+  transparentText: { color: 'transparent' },
   counter: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -12,11 +12,11 @@ import { useWakeLock } from './useWakeLock';
 interface ReadAloudButtonProps {
   /** Returns plain text with the footer, without Markdown or citation markers. Each line is a sentence. */
   getText(): string;
-  size?: number;
+  size: number;
 }
 
 /** Starts and stops reading. Another reading, dictation and leaving the screen or the app also stop it. */
-export function ReadAloudButton({ getText, size = 18 }: ReadAloudButtonProps): ReactNode {
+export function ReadAloudButton({ getText, size }: ReadAloudButtonProps): ReactNode {
   const { t } = useTranslation();
   const { speechSynthesizer } = useDevice();
   const playbackRef = useRef<Playback>(null);

@@ -11,6 +11,7 @@ import { useWakeLock } from './useWakeLock';
 
 export interface Dictation {
   isListening: boolean;
+  interimLength: number;
   /** Stops at once, and `onChangeText` is not called again. Call it before sending. */
   cancelDictation(): void;
   store: StoreApi<DictationState>;
@@ -25,6 +26,7 @@ export function useDictation(target: DictationTarget): Dictation {
   const targetRef = useRef(target);
   const [store] = useState(() => createDictationStore(speechRecognizer, () => targetRef.current));
   const isListening = useStore(store, (state) => state.status === 'listening');
+  const interimLength = useStore(store, (state) => state.interimLength);
   const { cancelDictation, handleTextChange } = store.getState();
 
   const handleLeave = useCallback(
@@ -43,5 +45,5 @@ export function useDictation(target: DictationTarget): Dictation {
   useOnLeave(handleLeave);
   useWakeLock(isListening);
 
-  return { isListening, cancelDictation, store };
+  return { isListening, interimLength, cancelDictation, store };
 }

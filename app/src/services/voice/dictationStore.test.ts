@@ -166,3 +166,25 @@ describe('downloading the language', () => {
     expect(getState().notice).toBe('download_failed');
   });
 });
+
+describe('interimLength', () => {
+  it.each([
+    [false, 6],
+    [true, 0],
+  ])('after a result with isFinal %s is %i', async (isFinal, expectedLength) => {
+    const { getState, listener } = await startListening({ text: 'Target ACT' });
+
+    listener.onResult({ text: 'on CPB', isFinal });
+
+    expect(getState().interimLength).toBe(expectedLength);
+  });
+
+  it('is 0 after dictation is canceled', async () => {
+    const { getState, listener } = await startListening();
+    listener.onResult({ text: 'on CPB', isFinal: false });
+
+    getState().cancelDictation();
+
+    expect(getState().interimLength).toBe(0);
+  });
+});

@@ -20,6 +20,8 @@ export interface DictationState {
   notice: DictationNotice | null;
   /** The input volume from 0 to 1. */
   level: number;
+  /** The length of the end of the text that the recognizer can still revise. */
+  interimLength: number;
   startDictation(): Promise<void>;
   /** Stops recording, and still applies the recognizer's final result. */
   finishDictation(): void;
@@ -82,6 +84,7 @@ export function createDictationStore(
       const text = truncateText(fullText, maxLength);
       recording.emittedTexts.add(text);
       onChangeText(text);
+      setState({ interimLength: recording.transcript.interimText.length });
       if (fullText.length >= maxLength) abortRecording('length_limit');
     }
 
@@ -100,13 +103,14 @@ export function createDictationStore(
       clearTimeout(recording?.finalResultTimer);
       recording?.releaseAudioFocus();
       recording = null;
-      setState({ status: 'idle', level: 0, notice });
+      setState({ status: 'idle', level: 0, interimLength: 0, notice });
     }
 
     return {
       status: 'idle',
       notice: null,
       level: 0,
+      interimLength: 0,
 
       async startDictation() {
         if (getState().status === 'starting') return;
