@@ -70,6 +70,11 @@ export async function listMissingFileUrls(reader: Reader): Promise<string[]> {
   return rows.map((row) => row.url);
 }
 
+/** Ends the grace period of every file that the server has. A file that something refers to still stays. */
+export async function expireDownloadedFiles(transaction: Transaction): Promise<void> {
+  await transaction.runStatement('UPDATE files SET expires_at = 0 WHERE is_uploaded AND expires_at > 0');
+}
+
 export function countMissingFiles(reader: Reader, teamId: string): Promise<number> {
   return countRows(reader, `${ITEMS_WITH_MISSING_FILE} AND team_id = ?`, [teamId]);
 }

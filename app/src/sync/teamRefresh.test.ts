@@ -19,6 +19,7 @@ const testServer = await setUpTestServer();
 async function attachImage(team, item) {
   const { url } = (await team.admin.uploadFile(PNG_BYTES)).json();
   await team.putItem(item, { fileUrl: url, fileName: 'circuit.png' });
+  return url;
 }
 
 describe('refreshing a team', () => {
@@ -171,6 +172,34 @@ describe('a removed member', () => {
 
     expect(await listTeams(device.database)).toEqual([]);
     expect(await device.findItem(item)).toBeNull();
+    expect(await device.listFileNames()).toEqual([]);
+  });
+
+  it('loses the file of a past version', async () => {
+    const { team, item, account, device } = await setUpTeam(testServer);
+    const url = await attachImage(team, item);
+    await team.putItem(item, { fileUrl: null });
+    await device.files.getLocalUri(url);
+    await team.removeMember(account);
+
+    await device.syncTeams();
+
+    expect(await device.listFileNames()).toEqual([]);
+  });
+
+  it('loses a file whose download ends after the team was dropped', async () => {
+    const { team, item, account, device } = await setUpTeam(testServer);
+    await attachImage(team, item);
+    await device.syncTeams();
+    const { downloadFile } = device.storage.fileSystem;
+    vi.spyOn(device.storage.fileSystem, 'downloadFile').mockImplementation(async (...parameters) => {
+      await downloadFile(...parameters);
+      await team.removeMember(account);
+      await device.syncTeams();
+    });
+
+    await device.runSync(teamFileSync);
+
     expect(await device.listFileNames()).toEqual([]);
   });
 

@@ -11,6 +11,7 @@ import {
   saveItemRevision,
   saveTeam,
 } from '../database/teams';
+import { deleteUnusedDownloads } from '../services/teams/deleteUnusedDownloads';
 import { runAllSteps } from '../services/teams/runAllSteps';
 import { refreshMembers } from '../services/teams/teamApi';
 import type { SyncContext } from './syncTask';
@@ -22,7 +23,7 @@ export async function refreshTeams(context: SyncContext): Promise<void> {
   const teams = await refreshTeamList(context);
   await runAllSteps([
     ...teams.map((team) => () => refreshTeam(context, team)),
-    () => context.files.deleteUnreferencedFiles(),
+    () => deleteUnusedDownloads(context),
   ]);
 }
 

@@ -1,6 +1,7 @@
 import { countPendingItemEdits } from '../database/itemEdits';
 import { listMissingFileUrls } from '../database/sharedItems';
 import { countTeamsToReload } from '../database/teams';
+import { deleteUnusedDownloads } from '../services/teams/deleteUnusedDownloads';
 import { runAllSteps } from '../services/teams/runAllSteps';
 import type { SyncTask } from './syncTask';
 import { pushItemEdits } from './teamEditPush';
@@ -21,9 +22,12 @@ export const teamFileSync: SyncTask = {
   isBackground: true,
   countPendingChanges: async (reader) => (await listMissingFileUrls(reader)).length,
 
-  async run({ database, files }) {
-    const urls = await listMissingFileUrls(database);
-    await runAllSteps(urls.map((url) => () => files.getLocalUri(url)));
+  async run(context) {
+    const urls = await listMissingFileUrls(context.database);
+    await runAllSteps([
+      ...urls.map((url) => () => context.files.getLocalUri(url)),
+      () => deleteUnusedDownloads(context),
+    ]);
   },
 };
 

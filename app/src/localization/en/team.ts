@@ -108,6 +108,7 @@ export const team = {
     hint: 'People who join with this code can read the team’s items.',
     validity_one: 'Expires {{date}} · {{count}} use left',
     validity_other: 'Expires {{date}} · {{count}} uses left',
+    createAnother: 'Get a new code',
     copied: 'Code copied',
     limitReached: 'This team has too many open invites. Revoke one first.',
     message:
@@ -142,7 +143,8 @@ export const team = {
     demoteSelfMessage: 'Only another admin can make you one again.',
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'They lose access to the team’s items and files, and need a new invite to come back.',
+    removeMessage:
+      'They lose access to the team’s items and files. To come back they need a new code: existing ones won’t work for them.',
     removeConfirm: 'Remove',
     removed: '{{name}} was removed',
   },

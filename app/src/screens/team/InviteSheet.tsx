@@ -18,13 +18,21 @@ import { formatInviteValidity } from './teamText';
 export interface InviteSheetProps {
   isVisible: boolean;
   teamName: string;
-  /** Null while the invite is being created. */
+  /** Null while the invite is loading. */
   invite: Invite | null;
   onClose(): void;
+  onCreate?(): void;
   onRevoke?(invite: Invite): void;
 }
 
-export function InviteSheet({ isVisible, teamName, invite, onClose, onRevoke }: InviteSheetProps): ReactNode {
+export function InviteSheet({
+  isVisible,
+  teamName,
+  invite,
+  onClose,
+  onCreate,
+  onRevoke,
+}: InviteSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -88,6 +96,15 @@ export function InviteSheet({ isVisible, teamName, invite, onClose, onRevoke }: 
           onPress={shareCode}
         />
       </View>
+      {onCreate && (
+        <Button
+          variant="text"
+          label={t('team.invite.createAnother')}
+          isCompact
+          isDisabled={!invite}
+          onPress={onCreate}
+        />
+      )}
       {onRevoke && (
         <Button
           variant="destructiveText"

@@ -22,7 +22,7 @@ export function TeamHeaderActions({ team }: { team: Team }): ReactNode {
   const account = useAccount();
   const navigation = useAppNavigation();
   const exitActions = useTeamExitActions(team);
-  const { sheetProps, showNewInvite } = useInviteSheet(team);
+  const { sheetProps, showRecentInvite, showNewInvite } = useInviteSheet(team);
   const isAdmin = team.role === 'admin';
 
   function promptNewName(): void {
@@ -63,9 +63,9 @@ export function TeamHeaderActions({ team }: { team: Team }): ReactNode {
 
   return (
     <>
-      {isAdmin && <IconButton icon={UserPlus} label={t('team.invite.action')} onPress={showNewInvite} />}
+      {isAdmin && <IconButton icon={UserPlus} label={t('team.invite.action')} onPress={showRecentInvite} />}
       <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={showMenu} />
-      <InviteSheet {...sheetProps} />
+      <InviteSheet {...sheetProps} onCreate={showNewInvite} />
     </>
   );
 }

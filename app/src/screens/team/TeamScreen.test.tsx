@@ -45,7 +45,7 @@ describe('TeamScreen', () => {
 
   it('shares a new invite with its code', async () => {
     const { team, adapters, sendRequest } = await renderTeam({ isOnline: true });
-    sendRequest.mockResolvedValueOnce({
+    sendRequest.mockResolvedValueOnce([]).mockResolvedValueOnce({
       code: '7KQM4XRD',
       teamId: team.id,
       expiresAt: team.createdAt,

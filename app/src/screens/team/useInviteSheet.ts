@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../components/toasts';
 import { getErrorCode } from '../../services/appError';
-import { createInvite } from '../../services/teams/teamApi';
+import { createInvite, getOrCreateInvite } from '../../services/teams/teamApi';
 import { useAccount } from '../../store/AuthContext';
 import type { InviteSheetProps } from './InviteSheet';
 import { runOnlineAction } from './runOnlineAction';
@@ -14,7 +14,7 @@ export const INVITES_QUERY_KEY = 'invites';
 interface InviteSheetControls {
   sheetProps: InviteSheetProps;
   showInvite(invite: Invite): void;
-  /** Opens the sheet at once, and shows the code when the server has created it. */
+  showRecentInvite(): void;
   showNewInvite(): void;
 }
 
@@ -30,10 +30,11 @@ export function useInviteSheet(team: Team): InviteSheetControls {
     setIsVisible(true);
   }
 
-  async function createAndShowInvite(): Promise<void> {
+  /** Opens the sheet at once, and shows the code when the server has answered. */
+  async function loadInvite(requestInvite: typeof createInvite): Promise<void> {
     showInvite(null);
     try {
-      setInvite(await createInvite(account, team.id));
+      setInvite(await requestInvite(account, team.id));
       await queryClient.invalidateQueries({ queryKey: [INVITES_QUERY_KEY] });
     } catch (error) {
       setIsVisible(false);
@@ -45,6 +46,7 @@ export function useInviteSheet(team: Team): InviteSheetControls {
   return {
     sheetProps: { isVisible, teamName: team.name, invite, onClose: () => setIsVisible(false) },
     showInvite,
-    showNewInvite: () => runOnlineAction(createAndShowInvite),
+    showRecentInvite: () => runOnlineAction(() => loadInvite(getOrCreateInvite)),
+    showNewInvite: () => runOnlineAction(() => loadInvite(createInvite)),
   };
 }

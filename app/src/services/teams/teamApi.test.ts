@@ -1,9 +1,11 @@
+import { HOUR_MS } from '@primed/server/clock';
 import { setUpTestServer } from '@primed/server/testing/setUpTestServer';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { listTeams, listTeamsBlockingAccountDeletion } from '../../database/teams';
 import {
   createInvite,
   deleteTeam,
+  getOrCreateInvite,
   leaveTeam,
   listInvites,
   removeMember,
@@ -60,6 +62,30 @@ describe('online team actions', () => {
     await revokeInvite(device, await createInvite(device, team.id));
 
     expect(await listInvites(device, team.id)).toEqual(earlierInvites);
+  });
+
+  it('revokeInvite succeeds for an invite that is already revoked', async () => {
+    const { team, device } = await setUpAdmin();
+    const invite = await createInvite(device, team.id);
+    await revokeInvite(device, invite);
+
+    await expect(revokeInvite(device, invite)).resolves.toBeUndefined();
+  });
+});
+
+describe('getOrCreateInvite', () => {
+  it.each([
+    [22, 0],
+    [26, 1],
+  ])('when the newest invite is %i hours old, creates %i', async (ageHours, expectedCount) => {
+    const { team, device } = await setUpAdmin();
+    const earlierInvites = await listInvites(device, team.id);
+    vi.setSystemTime(testServer.clock.getTime() + ageHours * HOUR_MS);
+    onTestFinished(() => void vi.useRealTimers());
+
+    await getOrCreateInvite(device, team.id);
+
+    expect(await listInvites(device, team.id)).toHaveLength(earlierInvites.length + expectedCount);
   });
 });
 

@@ -1,4 +1,5 @@
 import {
+  INVITE_LIFETIME_DAYS,
   inviteSchema,
   teamMemberSchema,
   teamSchema,
@@ -8,11 +9,13 @@ import {
   type TeamRole,
 } from '@primed/domain';
 import type { AxiosRequestConfig } from 'axios';
+import dayjs from 'dayjs';
 import { z } from 'zod';
 import { deleteCachedTeam, replaceTeamMembers, saveTeam } from '../../database/teams';
 import type { SyncContext } from '../../sync/syncTask';
 import { emptyResponseSchema } from '../apiClient';
 import { getErrorCode } from '../appError';
+import { deleteUnusedDownloads } from './deleteUnusedDownloads';
 
 // These requests are never queued. Each one updates the cache before it resolves.
 
@@ -67,13 +70,20 @@ export function listInvites({ api }: SyncContext, teamId: string): Promise<Invit
   return api.sendRequest(z.array(inviteSchema), { url: `/teams/${teamId}/invites` });
 }
 
+/** Reuses an invite from the past day, so that repeated calls stay far below the limit of active invites. */
+export async function getOrCreateInvite(context: SyncContext, teamId: string): Promise<Invite> {
+  const minExpiry = dayjs().add(INVITE_LIFETIME_DAYS - 1, 'day');
+  const invites = await listInvites(context, teamId);
+  return invites.find((invite) => minExpiry.isBefore(invite.expiresAt)) ?? createInvite(context, teamId);
+}
+
 export function revokeInvite(context: SyncContext, { teamId, code }: Invite): Promise<void> {
   return sendDeletion(context, `/teams/${teamId}/invites/${code}`);
 }
 
 /** A rejection handler for a DELETE request, which has nothing left to do if its resource does not exist. */
 export function ignoreNotFound(error: unknown): void {
-  if (getErrorCode(error) !== 'not_found') throw error;
+  if (!['not_found', 'invite_not_found'].includes(getErrorCode(error))) throw error;
 }
 
 async function sendDeletion({ api }: SyncContext, url: string): Promise<void> {
@@ -91,9 +101,9 @@ async function refreshMembership(context: SyncContext, teamId: string): Promise<
   await Promise.all([refreshMembers(context, teamId), sendTeamRequest(context, { url: `/teams/${teamId}` })]);
 }
 
-async function evictTeam({ database, files }: SyncContext, teamId: string): Promise<void> {
-  await database.runTransaction((transaction) => deleteCachedTeam(transaction, teamId));
-  await files.deleteUnreferencedFiles();
+async function evictTeam(context: SyncContext, teamId: string): Promise<void> {
+  await context.database.runTransaction((transaction) => deleteCachedTeam(transaction, teamId));
+  await deleteUnusedDownloads(context);
 }
 
 function getMemberPath({ teamId, userId }: MemberKey): string {
