@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -11,32 +10,25 @@ import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
-import { showToast } from '../../components/toasts';
-import { checkStep, uncheckStep, type ChecklistRun } from '../../database/checklistRuns';
-import { useLocalMutation } from '../../hooks/useLocalMutation';
+import type { ChecklistRun } from '../../database/checklistRuns';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenParams';
-import { playSelectionHaptic, playSuccessHaptic } from '../../services/haptics';
 import { formatRecentTime } from '../sharedItem/itemText';
 import { MissingItem } from '../sharedItem/MissingItem';
 import { ScreenFooter } from '../sharedItem/ScreenFooter';
 import { LocalOnlyNote } from './LocalOnlyNote';
 import { RunProgress } from './RunProgress';
-import { RunStepRow } from './RunStepRow';
+import { RunStepRow, type StepStatus } from './RunStepRow';
 import { useRun } from './useChecklistRuns';
 import { useStepScrolling } from './useStepScrolling';
+import { useStepToggle, type StepToggle } from './useStepToggle';
 
 export function ChecklistRunScreen({ route }: ScreenProps<'ChecklistRun'>): ReactNode {
   const { t } = useTranslation();
   const { runId } = route.params;
   const query = useRun(runId);
-  const uncheck = useLocalMutation(uncheckStep);
+  const toggleStep = useStepToggle(runId, query.data?.stepTexts.length ?? 0);
   const checkedCount = query.data?.checkTimes.length ?? 0;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
-  function undoLastCheck(): void {
-    playSelectionHaptic();
-    uncheck.mutate({ runId, stepIndex: checkedCount - 1 });
-  }
 
   return (
     <Screen>
@@ -45,41 +37,22 @@ export function ChecklistRunScreen({ route }: ScreenProps<'ChecklistRun'>): Reac
           icon={RotateCcw}
           label={t('sharedItem.checklist.undo')}
           isDisabled={checkedCount === 0}
-          onPress={undoLastCheck}
+          onPress={() => toggleStep(checkedCount - 1, 'lastChecked')}
         />
       </Header>
       <QueryView query={query}>
-        {(run) => (run ? <ActiveRun run={run} onUndo={undoLastCheck} /> : <MissingItem />)}
+        {(run) => (run ? <ActiveRun run={run} onStepPress={toggleStep} /> : <MissingItem />)}
       </QueryView>
     </Screen>
   );
 }
 
-function ActiveRun({ run, onUndo }: { run: ChecklistRun; onUndo(): void }): ReactNode {
+function ActiveRun({ run, onStepPress }: { run: ChecklistRun; onStepPress: StepToggle }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const check = useLocalMutation(checkStep);
   const nextIndex = run.checkTimes.length;
   const lastIndex = run.stepTexts.length - 1;
   const { scrollViewProps, recordStepLayout } = useStepScrolling(Math.min(nextIndex, lastIndex));
-
-  function announceCompletion(): void {
-    playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(t('sharedItem.checklist.complete'));
-  }
-
-  function handleStepPress(stepIndex: number): void {
-    if (stepIndex === nextIndex) {
-      const onSuccess = stepIndex === lastIndex ? announceCompletion : playSelectionHaptic;
-      check.mutate({ runId: run.id, stepIndex }, { onSuccess });
-    } else if (stepIndex === nextIndex - 1) {
-      onUndo();
-    } else if (stepIndex < nextIndex) {
-      showToast(t('sharedItem.checklist.undoInOrder'), 'info');
-    } else {
-      showToast(t('sharedItem.checklist.outOfOrder'), 'info');
-    }
-  }
 
   return (
     <>
@@ -90,10 +63,10 @@ function ActiveRun({ run, onUndo }: { run: ChecklistRun; onUndo(): void }): Reac
             <RunStepRow
               key={stepIndex}
               text={text}
-              isChecked={stepIndex < nextIndex}
-              isNext={stepIndex === nextIndex}
-              onPress={() => handleStepPress(stepIndex)}
-              onLayout={(layout) => recordStepLayout(stepIndex, layout)}
+              stepIndex={stepIndex}
+              status={getStepStatus(stepIndex, nextIndex)}
+              onPress={onStepPress}
+              onLayout={recordStepLayout}
             />
           ))}
         </RowGroup>
@@ -111,4 +84,10 @@ function ActiveRun({ run, onUndo }: { run: ChecklistRun; onUndo(): void }): Reac
       )}
     </>
   );
+}
+
+function getStepStatus(stepIndex: number, nextIndex: number): StepStatus {
+  if (stepIndex === nextIndex) return 'next';
+  if (stepIndex === nextIndex - 1) return 'lastChecked';
+  return stepIndex < nextIndex ? 'checked' : 'unchecked';
 }

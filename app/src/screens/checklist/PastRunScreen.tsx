@@ -59,7 +59,8 @@ function PastRun({ run }: { run: ChecklistRun }): ReactNode {
             <RunStepRow
               key={index}
               text={text}
-              isChecked={index < checkTimes.length}
+              stepIndex={index}
+              status={index < checkTimes.length ? 'checked' : 'unchecked'}
               detail={checkTimes[index]}
             />
           ))}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -9,34 +9,38 @@ import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
 
+export type StepStatus = 'checked' | 'lastChecked' | 'next' | 'unchecked';
+
 interface RunStepRowProps {
+  stepIndex: number;
   text: string;
-  isChecked: boolean;
-  isNext?: boolean;
+  status: StepStatus;
   detail?: string;
   /** Without it, the row is read-only. */
-  onPress?(): void;
-  onLayout?(layout: LayoutRectangle): void;
+  onPress?(stepIndex: number, status: StepStatus): void;
+  onLayout?(stepIndex: number, layout: LayoutRectangle): void;
 }
 
-export function RunStepRow({
+export const RunStepRow = memo(function RunStepRow({
+  stepIndex,
   text,
-  isChecked,
-  isNext,
+  status,
   detail,
   onPress,
   onLayout,
 }: RunStepRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isChecked = status === 'checked' || status === 'lastChecked';
+  const isNext = status === 'next';
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       disabled={!onPress}
       style={styles.row}
-      onPress={onPress}
-      onLayout={(event) => onLayout?.(event.nativeEvent.layout)}
+      onPress={() => onPress?.(stepIndex, status)}
+      onLayout={(event) => onLayout?.(stepIndex, event.nativeEvent.layout)}
     >
       <View style={[styles.box, isNext && styles.nextBox, isChecked && styles.checkedBox]}>
         {isChecked && <Icon icon={Check} size={17} strokeWidth={2.5} color="onPrimary" />}
@@ -56,7 +60,7 @@ export function RunStepRow({
       ) : null}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
