@@ -59,7 +59,11 @@ export function ItemFields({ control, initialValues, formatting, picker }: ItemF
         <>
           {/* The focus event of every step and cell input bubbles up to this view. */}
           <View style={styles.rows} onFocus={formatting.deactivateField}>
-            {kind === 'checklist' ? <StepsEditor control={control} /> : <TableEditor control={control} />}
+            {kind === 'checklist' ? (
+              <StepsEditor control={control} />
+            ) : (
+              <TableEditor control={control} isSchedule={kind === 'schedule'} />
+            )}
           </View>
           <Card>
             <MarkdownField {...markdownProps} name="text" label={t('sharedItem.editor.notes')} />

@@ -12,6 +12,8 @@ describe('parseScheduleDate', () => {
     ['Dec 30', '2026-12-30'],
     ['Thu, Jan 8', '2026-01-08'],
     ['Feb 31, 2027', null],
+    ['2027-02-31', null],
+    ['Sept 3, 2027', '2027-09-03'],
     ['1/8/2027', null],
     ['Jan 8 to 10', null],
     ['Room 3', null],

@@ -2,7 +2,7 @@ import type { Table } from './markdownTable';
 import { parseScheduleDate } from './scheduleDates';
 import { isDateColumn } from './tableEdits';
 
-export type RowTiming = 'past' | 'today' | 'future' | 'undated';
+type RowTiming = 'past' | 'today' | 'future' | 'undated';
 
 const END_COLUMN_PATTERN = /^(ends?|until|through|to)\b/i;
 
