@@ -11,7 +11,7 @@ test('a member sees the words that an admin changed offline', async ({
 }) => {
   const team = await createTeam(backend, 'Northside ECMO');
   await team.createItem({ title: 'Pump flow', body: 'Keep the index at **2.4** or more.' });
-  await Promise.all([launchApp(team.admin), launchApp(await team.addMember('Priya Raman'), secondPhone)]);
+  await Promise.all([launchApp(team.admin), launchApp(await team.addMember('Perfusionist A'), secondPhone)]);
   for (const phone of [page, secondPhone]) {
     await openTeam(phone, team.name);
     await openItem(phone, 'Protocols', 'Pump flow');
@@ -38,7 +38,7 @@ test('an admin enters a schedule row by row', async ({ page, backend, launchApp 
 
   await page.getByRole('button', { name: 'New schedule' }).first().click();
   await getField(page, 'Title').fill('January call');
-  for (const name of ['Priya', 'Marcus']) {
+  for (const name of ['Perfusionist A', 'Perfusionist B']) {
     await tapButton(page, 'Add row');
     await getField(page, 'First call').fill(name);
   }
@@ -47,8 +47,28 @@ test('an admin enters a schedule row by row', async ({ page, backend, launchApp 
   await expect
     .poll(async () => (await team.admin.sendRequest('GET', `${team.path}/items`))[0]?.body ?? '')
     .toMatch(
-      /^\| Date \| First call \| Second call \|\n.+\n\| .+\d{4} \| Priya \|.+\n\| .+\d{4} \| Marcus \|/,
+      /^\| Date \| First call \| Second call \|\n.+\n\| .+\d{4} \| Perfusionist A \|.+\n\| .+\d{4} \| Perfusionist B \|/,
     );
+});
+
+test('an unsaved edit is continued after a restart', async ({ page, backend, launchApp }) => {
+  const team = await createTeam(backend, 'Northside ECMO');
+  await team.createItem({ title: 'Heparin dosing' });
+  await launchApp(team.admin);
+  await openTeam(page, team.name);
+  await openItem(page, 'Protocols', 'Heparin dosing');
+  await chooseFromItemMenu(page, 'Edit');
+  await getField(page, 'Text').fill('Repeat the ACT every 20 minutes.');
+  await page.getByRole('radio', { name: 'Preview' }).click();
+
+  await page.reload();
+  await openTeam(page, team.name);
+  await tapButton(page, 'Continue editing');
+  await tapButton(page, 'Save');
+
+  await expect
+    .poll(() => team.admin.sendRequest('GET', `${team.path}/items`))
+    .toMatchObject([{ version: 2, body: 'Repeat the ACT every 20 minutes.' }]);
 });
 
 test('an admin restores an earlier version', async ({ page, backend, launchApp }) => {

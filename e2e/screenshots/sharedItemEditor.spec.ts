@@ -24,6 +24,13 @@ test('new protocol', async ({ page }) => {
   await captureScreen(page, 'item-editor-toolbar');
   await page.getByRole('radio', { name: 'Preview' }).click();
   await captureScreen(page, 'item-editor-preview');
+  await page.reload();
+  await openTeam(page, 'Riverside Heart');
+  await page.getByText('has unsaved changes').waitFor();
+  await captureScreen(page, 'teams-unsaved-edit');
+  await tapButton(page, 'Continue editing');
+  await getField(page, 'Title').waitFor();
+  await captureScreen(page, 'item-editor-restored');
 });
 
 test('attachment and review date', async ({ page }) => {

@@ -14,8 +14,7 @@ const [{ title, versions, pdf }] = SAMPLE_PROTOCOLS;
 /** Opens a protocol as an admin other than its author. */
 async function openProtocol({ page, backend, launchApp }, pdfContent, fields = {}) {
   const team = await createTeam(backend, 'Northside ECMO');
-  await team.admin.sendRequest('PATCH', '/me', { displayName: 'Dana Whitfield' });
-  const reader = await team.addMember('Priya Raman');
+  const reader = await team.addMember('Perfusionist A');
   await team.admin.sendRequest('PATCH', `${team.path}/members/${reader.user.id}`, { role: 'admin' });
   const fileUrl = await team.admin.uploadFile(pdfContent);
   const item = await team.createItem({
@@ -98,8 +97,7 @@ test('equipment list', async ({ page, backend, launchApp }) => {
 
 test('long schedule', async ({ page, backend, launchApp }) => {
   const team = await createTeam(backend, 'Northside ECMO');
-  const names = ['Dana Whitfield', 'Priya Raman', 'Marcus Oyelaran-Castellanos'];
-  await team.admin.sendRequest('PATCH', '/me', { displayName: names[0] });
+  const names = ['Chief Perfusionist', 'Perfusionist A', 'Pediatric ECMO Coordinator'];
   const rows = Array.from({ length: 30 }, (_, index) => [
     dayjs()
       .add(index - 7, 'day')

@@ -64,4 +64,12 @@ export const TEAMS_MIGRATION = `
     id TEXT PRIMARY KEY REFERENCES shared_items (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
     last_read_data TEXT
   );
+
+  -- The item editor's unsaved values. id is the item's, or the team's and the kind for a new item.
+  CREATE TABLE item_autosaves (
+    id TEXT PRIMARY KEY,
+    team_id TEXT NOT NULL REFERENCES teams ON DELETE CASCADE,
+    data TEXT NOT NULL
+  );
+  ${defineFileReferences('item_autosaves', "new.data -> '$.form.attachment.fileUrl'")}
 `;

@@ -69,6 +69,11 @@ export const sharedItem = {
     discardTitle: 'Discard your draft of “{{title}}”?',
     discardMessage: 'It’s only on this phone, so you can’t get it back.',
   },
+  autosave: {
+    notice: '“{{title}}” has unsaved changes.',
+    resume: 'Continue editing',
+    restored: 'Your unsaved changes are back. Save to share them.',
+  },
   table: {
     search: 'Search this list',
     noMatches: 'No rows match. Check the spelling, or try fewer words.',
@@ -92,14 +97,6 @@ export const sharedItem = {
     restoreOffline: 'Restoring needs a connection',
   },
   editor: {
-    newTitle: {
-      protocol: 'New protocol',
-      policy: 'New policy',
-      equipment: 'New equipment list',
-      checklist: 'New checklist',
-      schedule: 'New schedule',
-      knowledge: 'New article',
-    },
     editTitle: {
       protocol: 'Edit protocol',
       policy: 'Edit policy',

@@ -1,5 +1,11 @@
-import { MAX_ITEM_FILE_NAME_LENGTH, truncateText, type SharedItem } from '@primed/domain';
+import {
+  MAX_CHECKLIST_ITEM_COUNT,
+  MAX_ITEM_FILE_NAME_LENGTH,
+  truncateText,
+  type SharedItem,
+} from '@primed/domain';
 import { randomUUID } from 'expo-crypto';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,15 +15,15 @@ import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/FormLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showToast } from '../../components/toasts';
+import type { BaseVersion, EditTarget, ItemAutosave } from '../../database/itemAutosaves';
 import type { LocalItem } from '../../database/sharedItemsView';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
-import type { ScreenParams } from '../../navigation/screenParams';
 import { createFormResolver } from '../../services/formResolver';
 import { playSuccessHaptic } from '../../services/haptics';
 import {
   convertFormToContent,
   createItemForm,
+  hasTooManySteps,
   itemFormSchema,
   type Attachment,
   type ItemForm,
@@ -29,33 +35,40 @@ import { ItemContent, ItemHeading } from '../sharedItem/ItemContent';
 import { formatAuthor } from '../sharedItem/itemText';
 import { ItemFields } from './ItemFields';
 import { MarkdownToolbar } from './MarkdownToolbar';
+import { useAutosave } from './useAutosave';
 import { useTextFormatting } from './useTextFormatting';
 
 const MODES = ['write', 'preview'] as const;
 type Mode = (typeof MODES)[number];
 
-type ItemEditorProps = ScreenParams['SharedItemEditor'] & {
+interface ItemEditorProps {
+  target: EditTarget;
   /** Read once into the form: a sync that changes or deletes the item keeps what the user typed. */
   localItem: LocalItem | null;
-};
+  autosave: ItemAutosave | null;
+}
 
-export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps): ReactNode {
+export function ItemEditor({ target, localItem, autosave }: ItemEditorProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [mode, setMode] = useState<Mode>('write');
   const [unusedId] = useState(randomUUID);
-  const [initialItem] = useState(() => selectEditableItem(localItem));
-  const [initialValues] = useState(() => createItemForm(kind, initialItem, randomUUID));
+  const [{ baseVersion, form: initialValues }] = useState(
+    () => autosave ?? createInitialState(target, localItem),
+  );
   const form = useForm<ItemForm>({
     defaultValues: initialValues,
     resolver: createFormResolver(itemFormSchema),
   });
-  const { isDirty } = form.formState;
   const formatting = useTextFormatting(form);
-  const closeEditor = useDiscardConfirmation(isDirty);
+  const { hasUnsavedEdits, closeEditor } = useAutosave(form, {
+    target,
+    baseVersion,
+    isRestored: autosave !== null,
+  });
   const save = useLocalMutation(saveItemForm);
   const picker = useDocumentPicker({
-    onPick: (file) => form.setValue('attachment', convertToAttachment(file), { shouldDirty: true }),
+    onPick: (file) => form.setValue('attachment', convertToAttachment(file)),
   });
   const serverItem = localItem?.serverItem;
 
@@ -72,15 +85,23 @@ export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps)
 
   function saveValues(values: ItemForm): void {
     // Saving without a change would flag the item as updated for the whole team.
-    if (!isDirty && serverItem && !localItem.edit) closeEditor();
-    else save.mutate({ teamId, itemId, unusedId, form: values }, { onSuccess: handleSaved });
+    if (!hasUnsavedEdits && serverItem && !localItem.edit) closeEditor();
+    else save.mutate({ ...target, unusedId, form: values }, { onSuccess: handleSaved });
+  }
+
+  function showErrors(): void {
+    setMode('write');
+    // This error has no field that could take the focus and scroll into view.
+    if (hasTooManySteps(form.getValues('steps'))) {
+      showToast(t('sharedItem.editor.errors.tooManySteps', { limit: MAX_CHECKLIST_ITEM_COUNT }), 'error');
+    }
   }
 
   const saveProps = {
     label: t('common.save'),
     isDisabled: picker.isProcessing,
     isLoading: save.isPending || save.isSuccess,
-    onPress: form.handleSubmit(saveValues, () => setMode('write')),
+    onPress: form.handleSubmit(saveValues, showErrors),
   };
   const footer = formatting.activeField ? (
     <MarkdownToolbar
@@ -100,7 +121,8 @@ export function ItemEditor({ teamId, kind, itemId, localItem }: ItemEditorProps)
         value={mode}
         onChange={changeMode}
       />
-      {serverItem && initialItem && isSuperseded(initialItem, serverItem) && (
+      {autosave && <Banner icon={FilePen} tone="accent" message={t('sharedItem.autosave.restored')} />}
+      {serverItem && baseVersion && isSuperseded(baseVersion, serverItem) && (
         <Banner
           icon={TriangleAlert}
           message={t('sharedItem.editor.outdated', {
@@ -137,14 +159,17 @@ function ItemPreview({ values }: { values: ItemForm }): ReactNode {
 }
 
 /** Prefers a rejected save to the server's version, because the next save replaces that draft. */
-function selectEditableItem(localItem: LocalItem | null): SharedItem | null {
-  if (localItem?.edit?.isDeletion === false) return localItem.edit.item;
-  return localItem?.item ?? null;
+function createInitialState({ kind }: EditTarget, localItem: LocalItem | null): Omit<ItemAutosave, 'target'> {
+  const item = localItem?.edit?.isDeletion === false ? localItem.edit.item : (localItem?.item ?? null);
+  return {
+    baseVersion: item && { version: item.version, updatedAt: item.updatedAt },
+    form: createItemForm(kind, item, randomUUID),
+  };
 }
 
-/** An equal `updatedAt` means that the newer version is `item` itself, a queued save that has synced since. */
-function isSuperseded(item: SharedItem, serverItem: SharedItem): boolean {
-  return serverItem.version !== item.version && serverItem.updatedAt !== item.updatedAt;
+/** An equal `updatedAt` means that the newer version is `base` itself, a queued save that has synced since. */
+function isSuperseded(base: BaseVersion, serverItem: SharedItem): boolean {
+  return serverItem.version !== base.version && serverItem.updatedAt !== base.updatedAt;
 }
 
 function convertToAttachment({ url, fileName, mimeType, sizeBytes }: ImportedFile): Attachment {

@@ -7,14 +7,11 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { FormatToggle } from '../../components/FormatToggle';
 import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
-import { RADIUS, SIZE, SPACING } from '../../constants/layout';
-import { createStyles } from '../../constants/theme';
-import { playSelectionHaptic } from '../../services/haptics';
+import { SIZE, SPACING } from '../../constants/layout';
 import { hasInlineFormat, insertLink, toggleInlineFormat } from '../../services/sharedItems/inlineFormats';
 import type { ItemForm } from '../../services/sharedItems/itemForm';
 import { hasLineFormat, toggleLineFormat } from '../../services/sharedItems/lineFormats';
@@ -41,7 +38,6 @@ interface MarkdownToolbarProps {
 
 export function MarkdownToolbar({ control, name, formatting, saveProps }: MarkdownToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const state = { text: useWatch({ control, name }), selection: formatting.selection };
   const toggles = [
     ...INLINE_FORMATS.map((format) => ({
@@ -77,19 +73,13 @@ export function MarkdownToolbar({ control, name, formatting, saveProps }: Markdo
         keyboardShouldPersistTaps="always"
       >
         {toggles.map(({ format, isActive, getToggledState }) => (
-          <Touchable
+          <FormatToggle
             key={format}
-            role="switch"
-            aria-label={t(`notes.toolbar.${format}`)}
-            aria-checked={isActive}
-            style={[styles.toggle, isActive && styles.activeToggle]}
-            onPress={() => {
-              playSelectionHaptic();
-              formatting.applyEdit(name, getToggledState());
-            }}
-          >
-            <Icon icon={FORMAT_ICONS[format]} color={isActive ? 'accent' : 'textSecondary'} />
-          </Touchable>
+            icon={FORMAT_ICONS[format]}
+            label={t(`notes.toolbar.${format}`)}
+            isActive={isActive}
+            onPress={() => formatting.applyEdit(name, getToggledState())}
+          />
         ))}
         <IconButton
           icon={Link}
@@ -104,11 +94,9 @@ export function MarkdownToolbar({ control, name, formatting, saveProps }: Markdo
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   // Extends into the footer's padding, so that seven touch targets fit in 320 points.
   toolbar: { marginHorizontal: -10, marginVertical: -SPACING.sm },
   buttons: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-around' },
   save: { minWidth: SIZE.touchTarget, paddingHorizontal: 0 },
-  toggle: { padding: SPACING.md, borderRadius: RADIUS.input },
-  activeToggle: { backgroundColor: colors.accentContainer },
-}));
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listItemAutosaves } from '../../database/itemAutosaves';
 import { findItemEdit, listPendingItemIds } from '../../database/itemEdits';
 import { deleteServerItems } from '../../database/sharedItems';
 import {
@@ -67,6 +68,16 @@ describe('SharedItemEditorScreen', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('deletes the autosave of discarded edits', async () => {
+    const { database } = await renderEditor(buildItem());
+    await typeText('Title', 'Heparin');
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    expect(await listItemAutosaves(database, TEAM_ID)).toEqual([]);
+  });
+
   it('queues a reopened draft again', async () => {
     const item = buildItem();
     const { saveItem } = await renderEditor(item, { ...item, body: 'My draft' });
@@ -114,9 +125,9 @@ describe('SharedItemEditorScreen', () => {
 
   it('writes a picked date into its row and keeps the rest of the body', async () => {
     const body =
-      'Swap by phone.\n\n| Date | Lead |\n| --- | --- |\n| Fri, Jan 8, 2027 | **Priya** |\n\nThanks.';
+      'Swap by phone.\n\n| Date | Lead |\n| --- | --- |\n| Fri, Jan 8, 2027 | **Perfusionist A** |\n\nThanks.';
     const { adapters, saveItem } = await renderEditor(buildItem({ kind: 'schedule', body }));
-    fireEvent.press(screen.getByText('Priya'));
+    fireEvent.press(screen.getByText('Perfusionist A'));
     await pressControl(/^Date, /);
 
     await act(async () => adapters.DatePicker.mock.lastCall[0].onChange('2027-02-01'));

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { findItemAutosave } from '../../database/itemAutosaves';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSharedItem } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { ItemEditor } from './ItemEditor';
@@ -10,11 +12,26 @@ import { ItemEditor } from './ItemEditor';
 export function SharedItemEditorScreen({ route: { params } }: ScreenProps<'SharedItemEditor'>): ReactNode {
   const { t } = useTranslation();
   const { kind, itemId } = params;
-  const query = useSharedItem(itemId ?? '');
+  const itemQuery = useSharedItem(itemId ?? '');
+  const autosaveQuery = useLocalQuery({
+    key: ['itemAutosave', params],
+    // Read once, because every later write is the editor's own.
+    tables: [],
+    read: (reader) => findItemAutosave(reader, params),
+  });
   return (
     <Screen>
-      <Header backIcon="close" title={t(`sharedItem.editor.${itemId ? 'editTitle' : 'newTitle'}.${kind}`)} />
-      <QueryView query={query}>{(localItem) => <ItemEditor {...params} localItem={localItem} />}</QueryView>
+      <Header
+        backIcon="close"
+        title={t(itemId ? `sharedItem.editor.editTitle.${kind}` : `team.kinds.${kind}.create`)}
+      />
+      <QueryView query={itemQuery}>
+        {(localItem) => (
+          <QueryView query={autosaveQuery}>
+            {(autosave) => <ItemEditor target={params} localItem={localItem} autosave={autosave} />}
+          </QueryView>
+        )}
+      </QueryView>
     </Screen>
   );
 }

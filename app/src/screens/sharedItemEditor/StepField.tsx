@@ -1,37 +1,40 @@
 import { MAX_CHECKLIST_TEXT_LENGTH } from '@primed/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldError, useFieldBoxStyles } from '../../components/Field';
 import { TextInput } from '../../components/TextInput';
 import { SPACING } from '../../constants/layout';
+import { TEXT_VARIANTS } from '../../constants/typography';
 import { splitPastedSteps, type ItemForm } from '../../services/sharedItems/itemForm';
 import { StepNumber } from '../sharedItem/StepList';
 import { RowActions, type RowCallbacks } from './RowActions';
 
-interface StepFieldProps extends Omit<RowCallbacks, 'onInsertBelow'> {
+interface StepFieldProps {
   control: Control<ItemForm>;
   rowIndex: number;
-  rowCount: number;
-  isActive: boolean;
-  onFocus(): void;
-  onInsertSteps(texts: string[]): void;
+  stepId: string;
+  /** Set only for the active step, so that the others do not render again when it changes. */
+  actions?: Omit<RowCallbacks, 'onInsertBelow'> & { rowCount: number };
+  onFocus(stepId: string): void;
+  onInsertSteps(index: number, texts: string[]): void;
 }
 
-export function StepField({
+export const StepField = memo(function StepField({
   control,
-  isActive,
+  rowIndex,
+  stepId,
+  actions,
   onFocus,
   onInsertSteps,
-  ...rowProps
 }: StepFieldProps): ReactNode {
   const { t } = useTranslation();
   const boxStyles = useFieldBoxStyles();
-  const position = rowProps.rowIndex + 1;
+  const position = rowIndex + 1;
   const { field, fieldState } = useController({
     control,
-    name: `steps.${rowProps.rowIndex}.text`,
+    name: `steps.${rowIndex}.text`,
     // The first step carries the error for an empty checklist, which typing in any step resolves.
     rules: { deps: 'steps.0.text' },
   });
@@ -40,7 +43,7 @@ export function StepField({
   function handleChangeText(text: string): void {
     const [firstLine, ...laterLines] = splitPastedSteps(text);
     field.onChange(laterLines.length > 0 ? firstLine : text);
-    if (laterLines.length > 0) onInsertSteps(laterLines);
+    if (laterLines.length > 0) onInsertSteps(rowIndex + 1, laterLines);
   }
 
   return (
@@ -49,7 +52,7 @@ export function StepField({
         style={[
           boxStyles.box,
           styles.box,
-          isActive && boxStyles.focused,
+          actions && boxStyles.focused,
           fieldState.invalid && boxStyles.invalid,
         ]}
       >
@@ -67,8 +70,8 @@ export function StepField({
           value={field.value}
           style={styles.input}
           onChangeText={handleChangeText}
-          onFocus={onFocus}
-          onSubmitEditing={() => onInsertSteps([''])}
+          onFocus={() => onFocus(stepId)}
+          onSubmitEditing={() => onInsertSteps(rowIndex + 1, [''])}
         />
       </View>
       {fieldState.invalid && (
@@ -76,19 +79,30 @@ export function StepField({
           message={t(`sharedItem.editor.errors.${errorKey}`, { limit: MAX_CHECKLIST_TEXT_LENGTH })}
         />
       )}
-      {isActive && (
+      {actions && (
         <View style={styles.actions}>
-          <RowActions {...rowProps} text={field.value} onInsertBelow={() => onInsertSteps([''])} />
+          <RowActions
+            {...actions}
+            rowIndex={rowIndex}
+            text={field.value}
+            onInsertBelow={() => onInsertSteps(rowIndex + 1, [''])}
+          />
         </View>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   step: { gap: 6 },
   box: { alignItems: 'stretch', paddingLeft: SPACING.sm },
-  position: { paddingTop: SPACING.sm },
-  input: { flex: 1, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // Centers the number on the first line of text.
+  position: { paddingTop: 9 },
+  input: {
+    flex: 1,
+    paddingVertical: SPACING.md,
+    lineHeight: TEXT_VARIANTS.body.lineHeight,
+    textAlignVertical: 'top',
+  },
   actions: { marginVertical: -6 },
 });

@@ -1,7 +1,7 @@
 import { MAX_CHECKLIST_ITEM_COUNT } from '@primed/domain';
 import { randomUUID } from 'expo-crypto';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,9 +19,12 @@ export const StepsEditor = memo(function StepsEditor({ control }: { control: Con
   const { fields, insert, move, remove, replace } = useFieldArray({ control, name: 'steps' });
   const [activeStepId, setActiveStepId] = useState<string>();
 
-  function insertSteps(index: number, texts: string[]): void {
-    insert(index, texts.map(createStep), { focusName: `steps.${index + texts.length - 1}.text` });
-  }
+  const insertSteps = useCallback(
+    (index: number, texts: string[]) => {
+      insert(index, texts.map(createStep), { focusName: `steps.${index + texts.length - 1}.text` });
+    },
+    [insert],
+  );
 
   function removeStep(index: number): void {
     if (fields.length > 1) remove(index);
@@ -36,12 +39,18 @@ export const StepsEditor = memo(function StepsEditor({ control }: { control: Con
             key={id}
             control={control}
             rowIndex={index}
-            rowCount={fields.length}
-            isActive={stepId === activeStepId}
-            onFocus={() => setActiveStepId(stepId)}
-            onInsertSteps={(texts) => insertSteps(index + 1, texts)}
-            onMove={(toIndex) => move(index, toIndex)}
-            onRemove={() => removeStep(index)}
+            stepId={stepId}
+            actions={
+              stepId === activeStepId
+                ? {
+                    rowCount: fields.length,
+                    onMove: (toIndex) => move(index, toIndex),
+                    onRemove: () => removeStep(index),
+                  }
+                : undefined
+            }
+            onFocus={setActiveStepId}
+            onInsertSteps={insertSteps}
           />
         ))}
         {fields.length > MAX_CHECKLIST_ITEM_COUNT && (

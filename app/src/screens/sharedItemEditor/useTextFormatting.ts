@@ -6,7 +6,7 @@ import { createCaret, type Selection, type TextState } from '../../services/shar
 
 export type MarkdownFieldName = 'introduction' | 'text';
 
-/** The state that a MarkdownField shares with the FormattingToolbar above the keyboard. */
+/** The state that a MarkdownField shares with the MarkdownToolbar above the keyboard. */
 export interface TextFormatting {
   activeField: MarkdownFieldName | null;
   selection: Selection;
@@ -38,7 +38,7 @@ export function useTextFormatting({ setValue, setFocus }: UseFormReturn<ItemForm
     deactivateField,
     setSelection,
     applyEdit(name, state) {
-      setValue(name, state.text, { shouldDirty: true });
+      setValue(name, state.text);
       setSelection(state.selection);
       setRequestedSelection(state.selection);
       setFocus(name);

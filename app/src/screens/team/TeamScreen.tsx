@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useTeam } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigation/screenParams';
+import { AutosaveBanners } from './AutosaveBanners';
 import { TeamHeaderActions } from './TeamHeaderActions';
 import { TeamQueryView } from './TeamQueryView';
 import { TeamTabs } from './TeamTabs';
@@ -20,6 +21,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
         {teamQuery.data && <TeamHeaderActions team={teamQuery.data} />}
       </Header>
       <SyncBanner />
+      {teamQuery.data?.role === 'admin' && <AutosaveBanners teamId={teamQuery.data.id} />}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <TeamQueryView query={teamQuery}>{(team) => <TeamTabs team={team} />}</TeamQueryView>
       </KeyboardAvoidingView>

@@ -51,6 +51,12 @@ describe('itemFormSchema', () => {
     expect(error.issues.map((issue) => issue.path.join('.'))).toEqual([expectedPath]);
   });
 
+  it('does not count a blank step toward the limit', () => {
+    const form = buildForm('checklist', { steps: buildSteps([...Array(200).fill('a'), '']) });
+
+    expect(itemFormSchema.safeParse(form).success).toBe(true);
+  });
+
   it('removes invisible characters that the server cannot store', () => {
     const form = itemFormSchema.parse(buildForm('policy', { title: 'On\0 call', text: 'Rest\uD800' }));
 

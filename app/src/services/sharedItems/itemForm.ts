@@ -33,7 +33,7 @@ const formFieldsSchema = z.object({
   introduction: z.string(),
   table: z.custom<Table | null>(),
   text: z.string(),
-  steps: z.array(stepSchema).max(MAX_CHECKLIST_ITEM_COUNT),
+  steps: z.array(stepSchema).refine((steps) => !hasTooManySteps(steps), 'too_many_steps'),
   attachment: z.custom<Attachment | null>(),
   reviewDueDate: z.string().nullable(),
 });
@@ -48,6 +48,11 @@ export const itemFormSchema = formFieldsSchema
     path: ['steps', 0, 'text'],
     error: 'text_required',
   });
+
+/** Blank steps do not count, because a save leaves them out. */
+export function hasTooManySteps(steps: { text: string }[]): boolean {
+  return steps.filter((step) => step.text.trim() !== '').length > MAX_CHECKLIST_ITEM_COUNT;
+}
 
 export function isTableKind(kind: SharedItemKind): kind is TableKind {
   return kind === 'equipment' || kind === 'schedule';

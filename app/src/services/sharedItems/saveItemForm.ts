@@ -1,3 +1,4 @@
+import { deleteItemAutosave } from '../../database/itemAutosaves';
 import { discardItemEdit, queueItemSave } from '../../database/itemEdits';
 import type { Transaction } from '../../database/localDatabase';
 import { findLocalItem } from '../../database/sharedItemsView';
@@ -14,8 +15,9 @@ interface FormSave {
 
 export async function saveItemForm(
   transaction: Transaction,
-  { teamId, unusedId, itemId = unusedId, form }: FormSave,
+  { teamId, itemId: existingId, unusedId, form }: FormSave,
 ): Promise<void> {
+  const itemId = existingId ?? unusedId;
   const localItem = await findLocalItem(transaction, itemId);
   const isIdUsable = Boolean(localItem?.serverItem) || localItem?.edit?.rejectionCode === null;
   await queueItemSave(transaction, {
@@ -25,5 +27,6 @@ export async function saveItemForm(
     content: convertFormToContent(form),
     sizeBytes: form.attachment?.sizeBytes,
   });
-  if (!isIdUsable && itemId !== unusedId) await discardItemEdit(transaction, itemId);
+  if (existingId && !isIdUsable) await discardItemEdit(transaction, existingId);
+  await deleteItemAutosave(transaction, { teamId, kind: form.kind, itemId: existingId });
 }
