@@ -34,14 +34,14 @@ test('acceptance 10: a second account joins with an invite code and sees Protoco
 
 test('the last admin leaves after promoting a member', async ({ page, backend, launchApp }) => {
   const team = await createTeam(backend, 'Northside ECMO');
-  const member = await team.addMember('Priya Raman');
+  const member = await team.addMember('Perfusionist A');
   await launchApp(team.admin);
   await openTeam(page, team.name);
 
   await chooseFromTeamMenu(page, 'Leave team');
   await expect(page.getByText('Make someone else an admin before you leave.')).toBeVisible();
   await answerDialog(page, 'Choose admin');
-  await tapButton(page, /Priya Raman/);
+  await tapButton(page, /Perfusionist A/);
   await chooseFromSheet(page, 'Make admin');
   await page.getByText('Admins · 2').waitFor();
   await tapButton(page, 'Leave team');
@@ -55,7 +55,7 @@ test('a member searches all kinds of items offline', async ({ page, backend, lau
   const team = await createTeam(backend, 'Northside ECMO');
   await team.createItem({ title: 'Heparin dosing' });
   await team.createItem({ kind: 'equipment', title: 'ECMO cart', body: 'Spare oxygenator' });
-  await launchApp(await team.addMember('Priya Raman'));
+  await launchApp(await team.addMember('Perfusionist A'));
   await openTeam(page, team.name);
   await page.getByText('Available offline').waitFor();
 

@@ -11,7 +11,7 @@ import {
 } from '../support/gestures';
 import { chooseFromTeamMenu, createTeam, openTeam } from '../support/teamSteps';
 
-const LONG_NAME = 'St. Catherine’s University Hospital Cardiothoracic Perfusion';
+const LONG_NAME = 'Northside University Teaching Hospital Cardiothoracic Perfusion';
 
 function dismissSheet(page) {
   return page.getByRole('button', { name: 'Dismiss sheet' }).click({ position: { x: 10, y: 10 } });
@@ -63,12 +63,13 @@ test('sample team', async ({ page, backend, launchApp }) => {
 
 test('invites and members', async ({ page, backend, launchApp }) => {
   const team = await createTeam(backend, 'Northside ECMO');
-  await team.admin.sendRequest('PATCH', '/me', { displayName: 'Dana Whitfield', credential: 'CCP' });
-  for (const name of ['Priya Raman', 'Tom Okafor', 'Maximiliana Featherstonehaugh-Castellanos'])
+  await team.admin.sendRequest('PATCH', '/me', { credential: 'CCP' });
+  for (const name of ['Perfusionist A', 'Perfusionist B', 'Mechanical Circulatory Support Coordinator'])
     await team.addMember(name);
   await launchApp(team.admin);
   await openTeam(page, team.name);
   await tapButton(page, 'Invite');
+  await tapButton(page, 'Get a new code');
   await page.getByText('25 uses left').waitFor();
   await captureScreen(page, 'teams-invite');
   await dismissSheet(page);
@@ -81,13 +82,13 @@ test('invites and members', async ({ page, backend, launchApp }) => {
   await chooseFromTeamMenu(page, 'Members');
   await captureScreen(page, 'teams-members');
   await setAirplaneMode(page, true);
-  await tapButton(page, /Priya Raman/);
+  await tapButton(page, /Perfusionist A/);
   await captureScreen(page, 'teams-member-menu-offline');
 });
 
 test('updates and removal', async ({ page, backend, launchApp }) => {
   const team = await createTeam(backend, LONG_NAME);
-  const member = await team.addMember('Priya Raman');
+  const member = await team.addMember('Perfusionist A');
   await member.sendRequest('POST', '/teams', { name: 'Northside ECMO' });
   const item = await team.createItem({ title: 'Heparin dosing', reviewDueDate: '2020-01-01' });
   await team.createItem({ title: 'Protamine reversal' });

@@ -3,6 +3,7 @@ import { chooseFromSheet, openTab, tapButton } from './gestures';
 /** Creates a team with a new account as its admin. The returned functions send requests as that admin. */
 export async function createTeam(backend, name) {
   const admin = await backend.createAccount();
+  await admin.sendRequest('PATCH', '/me', { displayName: 'Chief Perfusionist' });
   const { id } = await admin.sendRequest('POST', '/teams', { name });
   const path = `/teams/${id}`;
   return {

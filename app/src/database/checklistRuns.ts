@@ -24,7 +24,7 @@ interface RunStart {
   checklist: Pick<SharedItem, 'id' | 'teamId' | 'title' | 'items'>;
 }
 
-export interface RunStep {
+interface RunStep {
   runId: string;
   stepIndex: number;
 }

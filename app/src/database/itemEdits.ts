@@ -22,7 +22,7 @@ export interface ItemEdit {
   rejectionCode: AppErrorCode | null;
 }
 
-export interface ItemSave {
+interface ItemSave {
   /** A new UUID for a new item. The server refuses the id of a deleted item, so its draft needs a new one. */
   itemId: string;
   teamId: string;

@@ -10,7 +10,7 @@ export interface CachedTeam extends Team {
   rejectedEditCount: number;
 }
 
-export interface ItemCursor {
+interface ItemCursor {
   revision: number;
   needsReload: 0 | 1;
 }

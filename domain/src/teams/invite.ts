@@ -6,7 +6,7 @@ export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_LIFETIME_DAYS = 7;
 export const DEFAULT_INVITE_USE_COUNT = 25;
-export const MAX_INVITE_USE_COUNT = 500;
+const MAX_INVITE_USE_COUNT = 500;
 export const MAX_ACTIVE_INVITES_PER_TEAM = 50;
 
 const MAX_CODE_INPUT_LENGTH = 64;
@@ -30,7 +30,6 @@ export const joinRequestSchema = z.object({ code: inviteCodeSchema });
 export const inviteRequestSchema = z.object({
   usesLeft: z.int().min(1).max(MAX_INVITE_USE_COUNT).optional(),
 });
-export type InviteRequest = z.infer<typeof inviteRequestSchema>;
 
 export const inviteSchema = z.object({
   code: z.string(),

@@ -30,7 +30,7 @@ export const sharedItemKindSchema = z.enum(SHARED_ITEM_KINDS);
 export type SharedItemKind = z.infer<typeof sharedItemKindSchema>;
 
 /** The result of extracting the text of a PDF for the assistant. */
-export const PDF_TEXT_STATUSES = [
+const PDF_TEXT_STATUSES = [
   'readable',
   'partlyScanned',
   'scanned',
@@ -40,7 +40,7 @@ export const PDF_TEXT_STATUSES = [
 ] as const;
 export type PdfTextStatus = (typeof PDF_TEXT_STATUSES)[number];
 
-export const checklistItemSchema = z.object({
+const checklistItemSchema = z.object({
   id: createRequiredTextSchema(MAX_CHECKLIST_ID_LENGTH),
   text: createRequiredTextSchema(MAX_CHECKLIST_TEXT_LENGTH),
   order: z.int32().min(0),

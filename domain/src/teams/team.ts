@@ -5,12 +5,11 @@ export const MAX_TEAM_NAME_LENGTH = 80;
 export const MAX_TEAMS_PER_USER = 50;
 export const MAX_MEMBERS_PER_TEAM = 500;
 
-export const TEAM_ROLES = ['admin', 'member'] as const;
-export const teamRoleSchema = z.enum(TEAM_ROLES);
+const TEAM_ROLES = ['admin', 'member'] as const;
+const teamRoleSchema = z.enum(TEAM_ROLES);
 export type TeamRole = z.infer<typeof teamRoleSchema>;
 
 export const teamRequestSchema = z.object({ name: createRequiredTextSchema(MAX_TEAM_NAME_LENGTH) });
-export type TeamRequest = z.infer<typeof teamRequestSchema>;
 
 export const teamSchema = z.object({
   id: idSchema,

@@ -52,8 +52,8 @@ describe('compareItems', () => {
   });
 
   it('keeps a title and an initial in their sentence', () => {
-    expect(listBodyChanges('Call Dr. A. Lee first.', 'Call Dr. A. Kim first.')).toEqual([
-      'Call Dr. A. [-Lee] [+Kim] first.',
+    expect(listBodyChanges('Use St. Thomas solution A.', 'Use St. Thomas solution B.')).toEqual([
+      'Use St. Thomas solution [-A] [+B].',
     ]);
   });
 

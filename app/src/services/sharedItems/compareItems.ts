@@ -12,7 +12,7 @@ const FIELD_COMPARATORS = [
   { field: 'reviewDueDate', compare: compareReviewDates },
 ] as const;
 
-export interface ItemChange {
+interface ItemChange {
   field: (typeof FIELD_COMPARATORS)[number]['field'];
   passage: ChangedPassage;
 }
@@ -20,7 +20,7 @@ export interface ItemChange {
 // Without its marker, a list item that is only renumbered counts as unchanged.
 const LIST_MARKER_PATTERN = /^ *(?:•|\d+[.)]) /gm;
 
-// A title or an initial, as in "Dr. A. Lee", does not end a sentence.
+// An initial or a short abbreviation, as in "Dr." or "St.", does not end a sentence.
 const SENTENCE_BREAK_PATTERN = /\n|(?<=[.!?])(?<!\b[A-Z][a-z]{0,2}\.) +(?=[A-Z])/;
 
 /** Lists what a reader of `previous` would find different in `current`, as text without Markdown. */

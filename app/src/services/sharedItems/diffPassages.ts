@@ -1,4 +1,5 @@
-import { diffArrays, type ChangeObject } from 'diff';
+import type { ChangeObject } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 import { pairPassages } from './pairPassages';
 
 export interface TextSegment {

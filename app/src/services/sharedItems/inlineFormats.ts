@@ -1,14 +1,16 @@
 import { LINE_PREFIX_PATTERN } from './lineFormats';
 import { createCaret, getLineRange, replaceRange, type Selection, type TextState } from './textSelection';
 
-export type InlineFormat = 'bold' | 'italic';
+type InlineFormat = 'bold' | 'italic';
 
 const INLINE_FORMATS: Record<InlineFormat, { marker: string; spanPattern: RegExp }> = {
   bold: { marker: '**', spanPattern: /\*\*(.*?)\*\*/g },
-  italic: { marker: '_', spanPattern: /(?<![\p{L}\p{N}])_(.*?)_(?![\p{L}\p{N}])/gu },
+  italic: { marker: '_', spanPattern: /\b_(.*?)_\b/g },
 };
 
-const WORD_PATTERN = /[\p{L}\p{N}]+(?:[.,:/'’-][\p{L}\p{N}]+)*/gu;
+// Latin and Greek letters, and digits with their superscripts and subscripts.
+const WORD_PART = '[0-9A-Za-zµÀ-ž\\u0391-\\u03C9¹²³⁰-₉]+';
+const WORD_PATTERN = new RegExp(`${WORD_PART}(?:[.,:/'’-]${WORD_PART})*`, 'g');
 
 export function hasInlineFormat(state: TextState, format: InlineFormat): boolean {
   return findEnclosingMatch(state, INLINE_FORMATS[format].spanPattern, 1) !== undefined;

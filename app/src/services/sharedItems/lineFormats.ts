@@ -1,6 +1,6 @@
 import { createCaret, getLineRange, replaceRange, type TextState } from './textSelection';
 
-export type LineFormat = 'heading' | 'bulletList' | 'orderedList';
+type LineFormat = 'heading' | 'bulletList' | 'orderedList';
 
 const LINE_FORMATS: Record<LineFormat, { pattern: RegExp; createMarker(position: number): string }> = {
   heading: { pattern: /^#{1,6} /, createMarker: () => '## ' },

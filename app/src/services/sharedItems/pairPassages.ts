@@ -33,7 +33,7 @@ export function pairPassages(removed: string[], added: string[]): [string, strin
 }
 
 function createWordSet(passage: string): WordSet {
-  return new Set(passage.toLowerCase().match(/[\p{L}\p{N}]+/gu));
+  return new Set(passage.toLowerCase().match(/[^\s.,;:!?()/|-]+/g));
 }
 
 /** Returns the Dice coefficient, from 0 for no shared word to 1 for the same words. */

@@ -21,6 +21,7 @@ describe('toggleInlineFormat', () => {
     ['wraps the selection', 'Keep «the ACT» high', 'Keep **«the ACT»** high'],
     ['leaves selected spaces outside', 'Keep« the ACT »high', 'Keep **«the ACT»** high'],
     ['wraps the whole number at the caret', 'Flow 2|.4 L', 'Flow **2|.4** L'],
+    ['wraps a word with a subscript', 'Keep S|vO₂ high', 'Keep **S|vO₂** high'],
     ['wraps each list item after its marker', '«- Clamp\n- Vent»', '- **«Clamp**\n- **Vent»**'],
     ['merges the spans inside the selection', '«Stop **the** pump»', '**«Stop the pump»**'],
     ['opens an empty span between words', 'Keep |', 'Keep **|**'],

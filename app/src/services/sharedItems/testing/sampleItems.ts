@@ -22,7 +22,7 @@ export function buildItem(overrides = {}) {
     pdfTextStatus: null,
     version: 1,
     updatedBy: randomUUID(),
-    updatedByName: 'Dana Whitfield',
+    updatedByName: 'Chief Perfusionist',
     updatedAt: '2026-07-01T12:00:00.000Z',
     ...overrides,
   };
