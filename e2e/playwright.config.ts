@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
+    { name: 'benchmarks', testDir: 'benchmarks' },
     { name: 'screenshots-regular', testDir: 'screenshots', timeout: 300_000 },
     { name: 'screenshots-small', testDir: 'screenshots', timeout: 300_000, use: { viewport: SMALL_PHONE } },
   ],
