@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const MICROPHONE_PERMISSION = 'Primed uses the microphone while you dictate a question.';
 
@@ -19,6 +20,8 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription:
         'Primed connects to its server when that server is on your local network.',
+      // Without it, iOS terminates the app when Save Image is chosen in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Primed adds a photo to your library when you choose Save Image.',
     },
   },
   android: {
@@ -68,8 +71,15 @@ const config: ExpoConfig = {
           'Primed turns your dictation into text on this phone. Audio never leaves it.',
       },
     ],
-    // Below Android 10, the camera would need the blocked WRITE_EXTERNAL_STORAGE.
-    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    [
+      'expo-build-properties',
+      {
+        // Below Android 10, the camera would need the blocked WRITE_EXTERNAL_STORAGE.
+        android: { minSdkVersion: 29 },
+        // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-sqlite',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
@@ -77,4 +87,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The app is in English, but Android would mirror its layout on a phone set to a right-to-left language. */
+function withLeftToRightLayout(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (mod) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:supportsRtl'] = 'false';
+    return mod;
+  });
+}
+
+export default withLeftToRightLayout(config);
