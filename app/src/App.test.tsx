@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import * as SplashScreen from 'expo-splash-screen';
+import { AppState, Platform } from 'react-native';
 import { App } from './App';
 import * as apiClient from './services/apiClient';
 import { createAuthStorage } from './services/authStorage';
@@ -11,11 +14,13 @@ jest.mock('expo-linking', () => ({
   getInitialURL: jest.fn(),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('./navigation/screenRegistry', () => ({ TAB_SCREENS: { Ask: () => null }, FULL_SCREENS: {} }));
 
 const createSession = jest.fn();
 
 beforeEach(async () => {
+  jest.clearAllMocks();
   await AsyncStorage.clear();
   Linking.getInitialURL.mockResolvedValue(null);
   createSession.mockReset().mockResolvedValue(buildSession());
@@ -26,8 +31,10 @@ beforeEach(async () => {
 });
 
 const launchApp = (adapters) => render(<App apiUrl={TEST_API_URL} deviceAdapters={adapters} />);
-const findTabBar = () => screen.findByRole('tab', { name: 'Ask' });
+const findTabBar = () => screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: 'Ask' });
 const deliverLink = (url) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+const enterForeground = () =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
 async function launchSignedIn(user) {
   const adapters = createTestAdapters();
@@ -56,6 +63,53 @@ describe('launch', () => {
     await launchSignedIn({ disclaimerVersion: 0 });
 
     expect(await screen.findByText('Before you start')).toBeOnTheScreen();
+  });
+
+  it('hides the splash screen when the first screen fails to render', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    apiClient.createApiClient.mockImplementation(() => {
+      throw new Error('createApiClient failed while WelcomeScreen rendered');
+    });
+
+    launchApp(createTestAdapters());
+
+    await screen.findByText('Something went wrong');
+    await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
+    logError.mockRestore();
+  });
+});
+
+describe('entering the foreground', () => {
+  it('repeats a launch that failed on a locked keychain', async () => {
+    const adapters = createTestAdapters();
+    jest.spyOn(adapters.secureStorage, 'getItem').mockRejectedValueOnce(new Error('The keychain is locked'));
+    launchApp(adapters);
+    await screen.findByText('Something went wrong');
+
+    await enterForeground();
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('reads the network state again on iOS only', async () => {
+    await launchSignedIn();
+    await findTabBar();
+
+    await enterForeground();
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  });
+});
+
+describe('unmounting', () => {
+  it('closes the account', async () => {
+    await launchSignedIn();
+    await findTabBar();
+    const [{ signal }] = apiClient.createApiClient.mock.lastCall;
+
+    screen.unmount();
+
+    await waitFor(() => expect(signal.aborted).toBe(true));
   });
 });
 

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { FONT_ASSETS } from './assets/fonts';
 import { AppShell } from './components/AppShell';
 import { FailureScreen } from './components/FailureScreen';
@@ -17,6 +18,7 @@ import { createAuthStore } from './store/authStore';
 import { watchConnectivity } from './store/connectivityStore';
 import { QueryProvider } from './store/QueryProvider';
 
+// The first Screen hides it.
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
@@ -28,7 +30,12 @@ export function App({ apiUrl, deviceAdapters }: AppProps): ReactNode {
   const [authStore] = useState(() =>
     createAuthStore({ ...deviceAdapters, apiUrl, flagStorage: AsyncStorage }),
   );
-  useEffect(() => void authStore.getState().restoreSession(), [authStore]);
+  useEffect(() => {
+    const { restoreSession, closeAccount } = authStore.getState();
+    void restoreSession();
+    // Android mounts App again in the same runtime when it recreates the activity, as for a new font size.
+    return () => void closeAccount();
+  }, [authStore]);
   useEffect(() => watchConnectivity(apiUrl), [apiUrl]);
   return (
     <DeviceContext value={deviceAdapters}>
@@ -47,8 +54,13 @@ function AppContent({ apiUrl }: { apiUrl: string }): ReactNode {
   const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (status !== 'failed') return;
+    // iOS can launch the app in the background while the keychain is locked.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void restoreSession();
+    });
+    return () => subscription.remove();
+  }, [status, restoreSession]);
 
   if (!isReady) return null;
   if (status === 'failed') return <FailureScreen onRetry={restoreSession} />;

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { use, useEffect, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_CONTENT_STYLE, SPACING } from '../constants/layout';
@@ -15,6 +16,8 @@ export function useBottomInset(): number {
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Every launch ends in a Screen, a failed one included, and nothing is drawn before it.
+  useEffect(() => void SplashScreen.hide(), []);
   return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;
 }
 

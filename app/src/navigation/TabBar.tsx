@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -17,6 +17,9 @@ import { playSelectionHaptic } from '../services/haptics';
 import { TAB_NAMES } from './screenParams';
 
 const TAB_ICONS = { Ask: MessageCircle, Logbook: ClipboardList, Notes: NotebookPen, Teams: Users, Settings };
+
+// VoiceOver has no trait for the tab role, and would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             style={styles.tab}
             onPress={() => selectTab(index)}

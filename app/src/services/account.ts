@@ -36,10 +36,16 @@ export async function openAccount(
   { apiUrl, sqlite, fileSystem, onUnauthorized }: AccountOptions,
 ): Promise<Account> {
   const database = await openLocalDatabase(await sqlite.openDatabase(getDatabaseName(user.id)));
-  await database.runTransaction(async (transaction) => {
-    await initializeProfile(transaction, user);
-    await failInterruptedMessages(transaction);
-  });
+  try {
+    await database.runTransaction(async (transaction) => {
+      await initializeProfile(transaction, user);
+      await failInterruptedMessages(transaction);
+    });
+  } catch (error) {
+    // A connection that stays open would make deleteDatabase fail at sign-out.
+    await database.close();
+    throw error;
+  }
 
   const abortController = new AbortController();
   const { signal } = abortController;

@@ -56,6 +56,18 @@ describe('restoreSession', () => {
     expect(getState().account).toBeNull();
   });
 
+  it('closes the connection when the first transaction fails', async () => {
+    const { storage, session } = await signInWithUnsyncedData();
+    const connection = await storage.sqlite.openDatabase(`primed-${session.user.id}.db`);
+    vi.spyOn(storage.sqlite, 'openDatabase').mockResolvedValue(connection);
+    vi.spyOn(connection, 'runStatement').mockRejectedValue(new Error('database or disk is full'));
+    const closeConnection = vi.spyOn(connection, 'close');
+
+    await launchApp(storage);
+
+    expect(closeConnection).toHaveBeenCalledOnce();
+  });
+
   it('opens the account on a second try after the keychain was locked', async () => {
     const { storage, session } = await signInWithUnsyncedData();
     vi.spyOn(storage.secureStorage, 'getItem').mockRejectedValueOnce(new Error('The keychain is locked'));
@@ -65,6 +77,17 @@ describe('restoreSession', () => {
     await getState().restoreSession();
 
     expect(getState().account.userId).toBe(session.user.id);
+  });
+});
+
+describe('closeAccount', () => {
+  it('keeps unsynced cases for restoreSession', async () => {
+    const { getState } = await signInWithUnsyncedData();
+
+    await getState().closeAccount();
+    await getState().restoreSession();
+
+    expect(await listCases(getState)).toHaveLength(1);
   });
 });
 

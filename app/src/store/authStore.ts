@@ -15,6 +15,8 @@ export interface AuthState {
   hasRetainedData: boolean;
   /** Opens the stored session without using the network. */
   restoreSession(): Promise<void>;
+  /** Closes the open account, and keeps its session and data for `restoreSession`. */
+  closeAccount(): Promise<void>;
   startSession(session: SessionResponse): Promise<void>;
   /** Revokes the token if the server is reachable, then deletes the account's data from this phone. */
   signOut(): Promise<void>;
@@ -89,6 +91,13 @@ export function createAuthStore(options: AuthStoreOptions): AuthStore {
           } catch {
             set({ status: 'failed' });
           }
+        }),
+
+      closeAccount: () =>
+        enqueueTask(async () => {
+          const { account } = get();
+          set({ status: 'loading', account: null });
+          await account?.close();
         }),
 
       startSession: (session) =>

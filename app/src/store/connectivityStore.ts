@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 
 export const useConnectivityStore = create(() => ({ isOnline: true }));
@@ -20,8 +21,16 @@ export function watchConnectivity(apiUrl: string): () => void {
       return isOnline;
     },
   });
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  const removeListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     // Null means unknown, and counts as online so that no offline notice flashes at launch.
     useConnectivityStore.setState({ isOnline: isConnected !== false && isInternetReachable !== false });
   });
+  // iOS sends no event for a change that happened in the background, so the app could stay offline.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (Platform.OS === 'ios' && state === 'active') void NetInfo.refresh();
+  });
+  return () => {
+    removeListener();
+    subscription.remove();
+  };
 }

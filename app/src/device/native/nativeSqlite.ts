@@ -1,11 +1,23 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteOpenOptions } from 'expo-sqlite';
 import type { Sqlite } from '../storage';
+
+const OPEN_OPTIONS: SQLiteOpenOptions = {
+  // The default also finalizes FTS5's internal statements, which crashes the app on close.
+  finalizeUnusedStatementsBeforeClosing: false,
+  // By default, an account that is reopened while it closes would share its connection and transaction.
+  useNewConnection: true,
+};
+const BUSY_TIMEOUT_MS = 5000;
 
 export const nativeSqlite: Sqlite = {
   async openDatabase(name) {
-    // The default also finalizes FTS5's internal statements, which crashes the app on close.
-    const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
-    await database.execAsync('PRAGMA journal_mode = WAL');
+    const database = await openDatabaseAsync(name, OPEN_OPTIONS);
+    try {
+      await database.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}; PRAGMA journal_mode = WAL`);
+    } catch (error) {
+      await database.closeAsync();
+      throw error;
+    }
     return {
       runScript: (sql) => database.execAsync(sql),
       runStatement: async (sql, parameters) => (await database.runAsync(sql, parameters)).changes,

@@ -1,8 +1,11 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { excludeDocumentsFromBackup } from './excludeDocumentsFromBackup';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSharing } from './nativeSharing';
@@ -10,6 +13,7 @@ import { nativeSignInBrowser } from './nativeSignInBrowser';
 import { nativeSqlite } from './nativeSqlite';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1 }));
@@ -17,11 +21,15 @@ jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn(), AFTER_FIRST_UNL
 describe('nativeSqlite', () => {
   const database = { execAsync: jest.fn(), closeAsync: jest.fn(), runAsync: async () => ({ changes: 3 }) };
   openDatabaseAsync.mockResolvedValue(database);
+  beforeEach(() => database.closeAsync.mockClear());
 
-  it('opens without finalizing statements on close', async () => {
+  it('opens an unshared connection that finalizes no statements on close', async () => {
     await nativeSqlite.openDatabase('a.db');
 
-    expect(openDatabaseAsync).toHaveBeenCalledWith('a.db', { finalizeUnusedStatementsBeforeClosing: false });
+    expect(openDatabaseAsync).toHaveBeenCalledWith('a.db', {
+      finalizeUnusedStatementsBeforeClosing: false,
+      useNewConnection: true,
+    });
   });
 
   it('returns the changed row count of a statement', async () => {
@@ -30,12 +38,29 @@ describe('nativeSqlite', () => {
     expect(await connection.runStatement('DELETE FROM cases', [])).toBe(3);
   });
 
+  it('closes the database when its setup fails', async () => {
+    database.execAsync.mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await expect(nativeSqlite.openDatabase('a.db')).rejects.toThrow();
+
+    expect(database.closeAsync).toHaveBeenCalled();
+  });
+
   it('closes the database before deleting it', async () => {
     await nativeSqlite.deleteDatabase('a.db');
 
     expect(database.closeAsync.mock.invocationCallOrder[0]).toBeLessThan(
       deleteDatabaseAsync.mock.invocationCallOrder[0],
     );
+  });
+});
+
+describe('excludeDocumentsFromBackup', () => {
+  it('marks the document directory on iOS only', async () => {
+    await excludeDocumentsFromBackup();
+
+    const markedUris = BlobUtil.ios.excludeFromBackupKey.mock.calls.map(([path]) => `file://${path}`);
+    expect(markedUris).toEqual(Platform.OS === 'ios' ? [Paths.document.uri] : []);
   });
 });
 
