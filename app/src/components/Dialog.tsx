@@ -2,9 +2,10 @@ import { removeUnstorableCharacters } from '@primed/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, SPACING } from '../constants/layout';
 import { createStyles } from '../constants/theme';
 import { useBackHandler } from '../hooks/useBackHandler';
@@ -63,8 +64,10 @@ interface DialogProps {
 function Dialog({ options, onConfirm, isDisabled, isLoading, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive } = options;
   useBackHandler(true, closeDialog);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <Animated.View entering={FadeIn.duration(150)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -77,7 +80,7 @@ function Dialog({ options, onConfirm, isDisabled, isLoading, children }: DialogP
             role="alertdialog"
             aria-label={title}
             onAccessibilityEscape={() => closeDialog()}
-            style={styles.dialog}
+            style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
           >
             <Text role="heading" variant="title">
               {title}

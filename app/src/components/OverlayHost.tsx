@@ -1,26 +1,19 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { closeOverlays, useOverlayStore } from '../store/overlayStore';
 import { ActionSheet } from './ActionSheet';
 import { ConfirmationDialog, PromptDialog } from './Dialog';
+import { Layer } from './Layer';
 
 /** Renders sheets and dialogs above `children`, and closes them when it unmounts with its account. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const { dialog, actionSheet, openSheetCount } = useOverlayStore();
-  const isCovered = dialog !== null || openSheetCount > 0;
+  const { dialog, actionSheet } = useOverlayStore();
   useEffect(() => closeOverlays, []);
   return (
     <>
       <BottomSheetModalProvider>
-        <View
-          collapsable={false}
-          accessibilityElementsHidden={isCovered}
-          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-          style={styles.content}
-        >
-          {children}
-        </View>
+        <Layer style={styles.content}>{children}</Layer>
         {actionSheet && (
           <ActionSheet
             key={actionSheet.key}

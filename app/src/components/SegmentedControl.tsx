@@ -36,7 +36,8 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            {/* Android drops the corner radius of a collapsed view that later gets a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant={isSelected ? 'captionStrong' : 'label'}
                 color={isSelected ? 'accent' : 'textSecondary'}

@@ -5,15 +5,16 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
 import { createStyles } from '../constants/theme';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { registerOpenSheet } from '../store/overlayStore';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 const ANIMATION = { duration: 220 };
@@ -34,6 +35,7 @@ export function Sheet({ isVisible, onClose, title, overline, subtitle, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented leaves it unable to present again.
   const isPresentedRef = useRef(false);
@@ -42,7 +44,7 @@ export function Sheet({ isVisible, onClose, title, overline, subtitle, children 
   useEffect(() => {
     if (!isVisible) return;
     const modal = modalRef.current;
-    const unregisterSheet = registerOpenSheet();
+    const unregisterSheet = registerOpenSheet(sheetId);
     Keyboard.dismiss();
     isPresentedRef.current = true;
     modal?.present();
@@ -51,7 +53,10 @@ export function Sheet({ isVisible, onClose, title, overline, subtitle, children 
       if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
     };
-  }, [isVisible]);
+  }, [isVisible, sheetId]);
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(title);
+  }, [isVisible, title]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -74,7 +79,8 @@ export function Sheet({ isVisible, onClose, title, overline, subtitle, children 
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
-        <View
+        <Layer
+          sheetId={sheetId}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
@@ -92,7 +98,7 @@ export function Sheet({ isVisible, onClose, title, overline, subtitle, children 
             {subtitle ? <Text color="textSecondary">{subtitle}</Text> : null}
           </View>
           {children}
-        </View>
+        </Layer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

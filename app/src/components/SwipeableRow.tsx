@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SPACING } from '../constants/layout';
@@ -12,6 +12,9 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const ACTION_WIDTH = 76;
+
+// The distance at which a row claims a rightward drag. A closed row leaves that drag to the back gesture.
+const RIGHTWARD_DRAG_THRESHOLD = { open: 10, closed: 10_000 };
 
 export type RowAction = Action & { icon: LucideIcon };
 export type RowPressProps = Pick<
@@ -30,8 +33,8 @@ interface SwipeableRowProps {
   children(pressProps: RowPressProps): ReactNode;
 }
 
-// At most one row is open in the whole app.
-let openRow: SwipeableMethods | null = null;
+// At most one row is open in the whole app. Its ref identifies it, because the methods change on every render.
+let openRowRef: RefObject<SwipeableMethods | null> | null = null;
 
 /** Offers `actions` by swipe, by long press and as accessibility actions. */
 export function SwipeableRow({ itemId, title, actions, onPress, children }: SwipeableRowProps): ReactNode {
@@ -45,8 +48,8 @@ export function SwipeableRow({ itemId, title, actions, onPress, children }: Swip
   }, [itemId]);
 
   function handleOpenStart(): void {
-    if (openRow !== rowRef.current) openRow?.close();
-    openRow = rowRef.current;
+    if (openRowRef !== rowRef) openRowRef?.current?.close();
+    openRowRef = rowRef;
     setIsOpen(true);
   }
 
@@ -66,6 +69,7 @@ export function SwipeableRow({ itemId, title, actions, onPress, children }: Swip
     <Swipeable
       ref={rowRef}
       overshootRight={false}
+      dragOffsetFromLeftEdge={RIGHTWARD_DRAG_THRESHOLD[isOpen ? 'open' : 'closed']}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={handleOpenStart}
       onSwipeableClose={() => setIsOpen(false)}

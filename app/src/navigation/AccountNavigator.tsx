@@ -1,6 +1,7 @@
 import { hasAcceptedDisclaimer } from '@primed/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTheme } from '../constants/theme';
 import { useAutomaticSync } from '../hooks/useAutomaticSync';
@@ -13,6 +14,12 @@ import { ScreenStack } from './ScreenStack';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  // From iOS 26 a rightward drag anywhere goes back, which conflicts with panning a photo or selecting text.
+  fullScreenGestureEnabled: false,
+};
 
 /** Everything that a signed-in user sees. */
 export function AccountNavigator(): ReactNode {
@@ -28,7 +35,7 @@ export function AccountNavigator(): ReactNode {
         <ScreenStack
           screens={{ Tabs: TabNavigator, ...FULL_SCREENS }}
           initialScreen="Tabs"
-          animation="slide_from_bottom"
+          screenOptions={FULL_SCREEN_OPTIONS}
         />
       </NavigationContainer>
     </ChatProvider>

@@ -10,13 +10,16 @@ const Stack = createNativeStackNavigator();
 interface ScreenStackProps {
   screens: ScreenComponents;
   initialScreen: ScreenName;
-  animation?: NativeStackNavigationOptions['animation'];
+  screenOptions?: NativeStackNavigationOptions;
 }
 
 /** No screen is presented as a native modal, which would cover the app's sheets, dialogs and toasts. */
-export function ScreenStack({ screens, initialScreen, animation }: ScreenStackProps): ReactNode {
+export function ScreenStack({ screens, initialScreen, screenOptions }: ScreenStackProps): ReactNode {
   return (
-    <Stack.Navigator initialRouteName={initialScreen} screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      initialRouteName={initialScreen}
+      screenOptions={{ headerShown: false, ...screenOptions }}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -42,13 +42,14 @@ interface OverlayState {
   dialog: (Dialog & { key: number }) | null;
   /** Kept after it closes, so that its content stays during the closing animation. */
   actionSheet: (ActionSheetOptions & { key: number }) | null;
-  openSheetCount: number;
+  /** In the order of opening, so the last one is on top. */
+  openSheetIds: string[];
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
   dialog: null,
   actionSheet: null,
-  openSheetCount: 0,
+  openSheetIds: [],
 }));
 
 let nextKey = 0;
@@ -83,8 +84,11 @@ export function closeOverlays(): void {
   useOverlayStore.setState({ actionSheet: null });
 }
 
-/** Hides the screen from screen readers until the returned function is called. */
-export function registerOpenSheet(): () => void {
-  useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
-  return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+/** Adds `sheetId` above the other open sheets. Returns a function that removes it. */
+export function registerOpenSheet(sheetId: string): () => void {
+  useOverlayStore.setState((state) => ({ openSheetIds: [...state.openSheetIds, sheetId] }));
+  return () =>
+    useOverlayStore.setState((state) => ({
+      openSheetIds: state.openSheetIds.filter((id) => id !== sheetId),
+    }));
 }

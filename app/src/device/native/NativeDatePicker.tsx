@@ -27,6 +27,7 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
         props.onClose();
       },
       onDismiss: props.onClose,
+      onError: props.onClose,
     }),
   );
   useEffect(() => openDialog(), []);
