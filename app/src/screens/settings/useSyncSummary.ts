@@ -43,27 +43,18 @@ export function useSyncSummary(): SyncSummary {
     const title = t('settings.sync.rejected', { count: rejectedCount });
     return { icon: CloudAlert, tone: 'error', title, hint: t('settings.sync.hints.rejected') };
   }
-  if (!isOnline)
-    return {
-      icon: CloudOff,
-      tone: 'warning',
-      title: pendingTitle ?? t('settings.sync.offline'),
-      hint: waitingHint,
-    };
-  if (isSyncing || !changes)
-    return {
-      icon: RefreshCw,
-      tone: 'accent',
-      title: t('settings.sync.syncing'),
-      hint: t('settings.sync.hints.syncing'),
-    };
-  if (errorCode)
-    return {
-      icon: CloudAlert,
-      tone: 'warning',
-      title: pendingTitle ?? t('settings.sync.failed'),
-      hint: t(`errors.${errorCode}`),
-    };
+  if (!isOnline) {
+    const title = pendingTitle ?? t('settings.sync.offline');
+    return { icon: CloudOff, tone: 'warning', title, hint: waitingHint };
+  }
+  if (isSyncing || !changes) {
+    const title = t('settings.sync.syncing');
+    return { icon: RefreshCw, tone: 'accent', title, hint: t('settings.sync.hints.syncing') };
+  }
+  if (errorCode) {
+    const title = pendingTitle ?? t('settings.sync.failed');
+    return { icon: CloudAlert, tone: 'warning', title, hint: t(`errors.${errorCode}`) };
+  }
   if (pendingTitle) return { icon: CloudUpload, tone: 'accent', title: pendingTitle, hint: waitingHint };
   return {
     icon: CloudCheck,
