@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { RECORD_COLUMNS } from './recordRows';
 
-export const MAX_PAGE_RECORD_COUNT = 1000;
+// A device commits once per page, and each commit rewrites most pages of its indexes on random ids.
+export const MAX_PAGE_RECORD_COUNT = 2500;
 const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
 type Page = Pick<SyncResponse, 'records' | 'cursor' | 'hasMore' | 'latestRevision'>;
@@ -20,7 +21,9 @@ export async function pullRecords(database: Database, userId: string, cursor: nu
 
   // A revision range bounds the scan whatever plan PostgreSQL picks. With LIMIT and stale statistics, as
   // after a large import, each page would sort all remaining rows.
-  const firstRevision = sql`(SELECT min(revision) FROM records WHERE user_id = ${userId} AND revision > ${cursor})`;
+  const firstRevision = sql`(
+    SELECT revision FROM records WHERE user_id = ${userId} AND revision > ${cursor} ORDER BY revision LIMIT 1
+  )`;
   const candidates = database
     .selectFrom('records')
     .selectAll()

@@ -21,11 +21,20 @@ export function getChatId({ data }: SyncRecord): string | undefined {
 }
 
 export function listRecordsByIds(database: Database, userId: string, ids: string[]): Promise<StoredRecord[]> {
+  // The materialization and the subquery keep the plan on the primary key. With stale statistics, as during a
+  // large import, PostgreSQL would scan all of the user's rows or the whole table for each push.
   return database
-    .selectFrom('records')
+    .with(
+      (cte) => cte('matches').materialized(),
+      (query) =>
+        query
+          .selectFrom('records')
+          .selectAll()
+          .where('id', '=', sql<string>`ANY(ARRAY(SELECT unnest(${ids}::uuid[])))`),
+    )
+    .selectFrom('matches')
     .select([...RECORD_COLUMNS, 'deviceId'])
     .where('userId', '=', userId)
-    .where('id', '=', sql<string>`ANY(${ids}::uuid[])`)
     .execute();
 }
 

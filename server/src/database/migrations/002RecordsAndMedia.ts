@@ -13,7 +13,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       size_bytes integer GENERATED ALWAYS AS (coalesce(octet_length(data::text), 0)) STORED,
       chat_id uuid,
       media_ids uuid[],
-      PRIMARY KEY (user_id, id)
+      -- With user_id first, stale statistics would let a pull scan all of the user's rows through this index.
+      PRIMARY KEY (id, user_id)
     );
     CREATE INDEX ON records (user_id, revision);
     CREATE INDEX ON records (chat_id) WHERE chat_id IS NOT NULL;
