@@ -13,6 +13,7 @@ const MEDIA_URL_PREFIX = '/media/';
 export const mediaUrlSchema = z.string().regex(/^\/media\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
 export const uploadResponseSchema = z.object({ url: mediaUrlSchema });
+export const mediaMetadataSchema = z.object({ mimeType: mediaTypeSchema, sizeBytes: z.int() });
 
 export function getMediaUrl(mediaId: string): string {
   return MEDIA_URL_PREFIX + mediaId;

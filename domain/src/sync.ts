@@ -3,6 +3,7 @@ import { chatDataSchema, messageDataSchema, type ChatData, type MessageData } fr
 import { ERROR_CODES } from './errorCodes';
 import { createCaseDataSchema, type CaseData } from './logbook/caseEntry';
 import { folderDataSchema, noteDataSchema, type FolderData, type NoteData } from './notes/note';
+import { noteBaseSchema, type NoteBase } from './notes/noteBase';
 import { createRequiredTextSchema, idSchema, timestampSchema } from './primitives';
 
 export const MAX_PUSH_RECORD_COUNT = 1000;
@@ -56,6 +57,7 @@ export const syncRecordSchema = z.object({
   isDeleted: z.boolean().default(false),
   data: z.unknown().optional(),
   revision: z.int().min(0).nullish(),
+  base: noteBaseSchema.nullish(),
 });
 
 export interface SyncRecord {
@@ -67,6 +69,8 @@ export interface SyncRecord {
   data: RecordData | null;
   /** Assigned by the server. A push repeats the last revision that the device saw. */
   revision?: number | null;
+  /** Only in the push of an edited note. */
+  base?: NoteBase | null;
 }
 
 export const syncRequestSchema = z.object({

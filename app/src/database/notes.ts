@@ -1,4 +1,5 @@
 import {
+  createNoteBase,
   MAX_NOTE_HTML_LENGTH,
   MAX_NOTE_TITLE_LENGTH,
   noteDataSchema,
@@ -30,7 +31,18 @@ export async function saveNote(transaction: Transaction, { id, ...fields }: Note
     title: truncateText(title, MAX_NOTE_TITLE_LENGTH),
     html: html && removeUnstorableCharacters(html),
   };
+  await saveNoteBase(transaction, id);
   await saveRecords(transaction, 'note', [{ id, data }]);
+}
+
+/** Stores the base of `noteId` before the first edit of its synced version. */
+async function saveNoteBase(transaction: Transaction, noteId: string): Promise<void> {
+  const note = await findRecord(transaction, 'note', noteId);
+  if (note?.syncStatus !== 'synced') return;
+  await transaction.runStatement('UPDATE sync_states SET base = ? WHERE id = ?', [
+    JSON.stringify(createNoteBase(note.data)),
+    noteId,
+  ]);
 }
 
 /** Changes the given fields of the note `id`. Without fields, it only queues the note for sync again. */

@@ -23,6 +23,12 @@ interface StateRow {
   data: string | null;
 }
 
+interface PendingRow extends StateRow {
+  updatedAt: number;
+  revision: number | null;
+  base: string | null;
+}
+
 export interface RejectedChange {
   id: string;
   type: RecordType;
@@ -32,9 +38,9 @@ export interface RejectedChange {
 
 /** Lists the oldest pending records whose files are all uploaded, as many as fit in one push. */
 export async function listPushBatch(reader: Reader): Promise<SyncRecord[]> {
-  const rows = await reader.selectRows<StateRow & { updatedAt: number; revision: number | null }>(
+  const rows = await reader.selectRows<PendingRow>(
     `WITH candidates AS (
-       SELECT id, type, updated_at, revision, ${DATA_EXPRESSION} AS data FROM sync_states
+       SELECT id, type, updated_at, revision, base, ${DATA_EXPRESSION} AS data FROM sync_states
        WHERE status = 'pending'
          AND id NOT IN (SELECT owner_id FROM files JOIN file_references USING (url) WHERE NOT is_uploaded)
        ORDER BY updated_at LIMIT ${MAX_PUSH_RECORD_COUNT}
@@ -43,12 +49,14 @@ export async function listPushBatch(reader: Reader): Promise<SyncRecord[]> {
          OVER (ORDER BY updated_at ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS preceding_bytes
        FROM candidates
      )
-     SELECT id, type, updated_at AS updatedAt, revision, data FROM measured WHERE preceding_bytes < ${BATCH_BYTES}`,
+     SELECT id, type, updated_at AS updatedAt, revision, base, data FROM measured
+     WHERE preceding_bytes < ${BATCH_BYTES}`,
   );
   return rows.map((row) => ({
     ...row,
     updatedAt: new Date(row.updatedAt).toISOString(),
     isDeleted: row.data === null,
+    base: row.base ? JSON.parse(row.base) : undefined,
     data: JSON.parse(row.data ?? 'null'),
   }));
 }
@@ -63,6 +71,7 @@ export async function settlePushedRecords(
   pushedRecords: SyncRecord[],
   rejectionCodesById: Map<string | null, AppErrorCode>,
 ): Promise<void> {
+  if (pushedRecords.length === 0) return;
   const rows = pushedRecords.map(({ id, updatedAt }) => [
     id,
     Date.parse(updatedAt),
@@ -73,6 +82,13 @@ export async function settlePushedRecords(
      FROM (SELECT value ->> 0 AS id, value ->> 1 AS updated_at, value ->> 2 AS code FROM json_each(?)) AS pushed
      WHERE sync_states.id = pushed.id AND sync_states.updated_at = pushed.updated_at`,
     [JSON.stringify(rows)],
+  );
+  // The server no longer has these files, so the next attempt must start with their upload.
+  await transaction.runStatement(
+    `UPDATE files SET is_uploaded = 0 WHERE is_uploaded AND url IN (
+       SELECT url FROM sync_states JOIN file_references ON owner_id = id
+       WHERE status = 'rejected' AND rejection_code = 'file_not_found'
+     )`,
   );
 }
 
@@ -96,15 +112,19 @@ export async function listRejectedChanges(reader: Reader): Promise<RejectedChang
   return rows.map((row) => ({ ...row, data: JSON.parse(row.data ?? 'null') }));
 }
 
-/** Queues all records with `status` again, and their files too, which the server may no longer have. */
 export async function requeueRecords(transaction: Transaction, status: 'synced' | 'rejected'): Promise<void> {
-  await transaction.runStatement(
-    `UPDATE files SET is_uploaded = 0
-     WHERE url IN (SELECT url FROM file_references JOIN sync_states ON id = owner_id WHERE status = ?)`,
-    [status],
-  );
   await transaction.runStatement(
     "UPDATE sync_states SET status = 'pending', rejection_code = NULL WHERE status = ?",
     [status],
+  );
+}
+
+/** Queues every record and its files as if the server had never received them. */
+export async function resetSyncStates(transaction: Transaction): Promise<void> {
+  await requeueRecords(transaction, 'synced');
+  await requeueRecords(transaction, 'rejected');
+  await transaction.runStatement('UPDATE sync_states SET revision = NULL, base = NULL');
+  await transaction.runStatement(
+    'UPDATE files SET is_uploaded = 0 WHERE url IN (SELECT url FROM file_references JOIN sync_states ON id = owner_id)',
   );
 }

@@ -29,11 +29,15 @@ export async function applyPulledRecords(transaction: Transaction, records: Sync
   }
 }
 
-/** A change that is yet to be pushed always stays. A rejected one stays until a later edit arrives. */
+/**
+ * A change that is yet to be pushed or corrected always stays. One that was rejected for its file stays until
+ * the server has a version that is at least as new.
+ */
 async function findProtectedIds(transaction: Transaction, records: SyncRecord[]): Promise<Set<string>> {
   const rows = await transaction.selectRows<{ id: string }>(
     `SELECT sync_states.id FROM json_each(?) CROSS JOIN sync_states ON sync_states.id = value ->> 0
-     WHERE status IN ('incomplete', 'pending') OR (status = 'rejected' AND updated_at >= value ->> 1)`,
+     WHERE status IN ('incomplete', 'pending')
+       OR (status = 'rejected' AND (rejection_code = 'invalid_record' OR updated_at > value ->> 1))`,
     [serializeStates(records)],
   );
   return new Set(rows.map((row) => row.id));
@@ -43,9 +47,4 @@ function serializeStates(records: SyncRecord[]): string {
   return JSON.stringify(
     records.map(({ id, updatedAt, type, revision }) => [id, Date.parse(updatedAt), type, revision]),
   );
-}
-
-/** Forgets the revisions of an earlier sync epoch. */
-export async function clearRevisions(transaction: Transaction): Promise<void> {
-  await transaction.runStatement('UPDATE sync_states SET revision = NULL');
 }

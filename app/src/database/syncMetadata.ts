@@ -35,3 +35,14 @@ export async function saveSyncMetadata(
     ],
   );
 }
+
+/**
+ * A phone backup can put one deviceId on two phones, whose conflicts the server would then miss. The id has to
+ * stay the same only while a record is pending, so that its push does not conflict with its own earlier one.
+ */
+export async function renewDeviceId(transaction: Transaction): Promise<void> {
+  await transaction.runStatement(
+    `UPDATE sync_metadata SET device_id = lower(hex(randomblob(16)))
+     WHERE NOT EXISTS (SELECT 1 FROM sync_states WHERE status = 'pending')`,
+  );
+}

@@ -3,6 +3,7 @@ import {
   getMediaUrl,
   MAX_FILE_BYTES,
   MEDIA_TYPES,
+  mediaMetadataSchema,
   uploadResponseSchema,
   type MediaType,
 } from '@primed/domain';
@@ -88,7 +89,9 @@ export function createFileStore({
     try {
       await fileSystem
         .downloadFile(api.baseUrl + url, temporaryPath, { headers: api.headers, signal })
-        .catch((cause: unknown) => {
+        .catch(async (cause: unknown) => {
+          // A native download hides the error body. This request throws the server's reason, if it has one.
+          await api.sendRequest(mediaMetadataSchema, { url: `${url}/metadata` });
           throw new AppError('network_failed', `Download of ${url} failed`, { cause });
         });
       const uri = await fileSystem.getUri(temporaryPath);

@@ -3,11 +3,11 @@ import type { Transaction } from '../database/localDatabase';
 import {
   countPendingRecords,
   listPushBatch,
-  requeueRecords,
+  resetSyncStates,
   settlePushedRecords,
 } from '../database/pendingRecords';
-import { applyPulledRecords, clearRevisions } from '../database/pulledRecords';
-import { getSyncMetadata, saveSyncMetadata } from '../database/syncMetadata';
+import { applyPulledRecords } from '../database/pulledRecords';
+import { getSyncMetadata, renewDeviceId, saveSyncMetadata } from '../database/syncMetadata';
 import type { SyncTask } from './syncTask';
 
 // Long enough for a full page on a weak signal.
@@ -49,12 +49,11 @@ async function applyResponse(
   await settlePushedRecords(transaction, pushedRecords, rejectionCodesById);
   await applyPulledRecords(transaction, response.records);
   await saveSyncMetadata(transaction, response);
+  if (!response.hasMore) await renewDeviceId(transaction);
 }
 
 /** The server was restored from a backup. Its records can be older than ours, so everything is pushed first. */
 async function startEpoch(transaction: Transaction, response: SyncResponse): Promise<void> {
-  await requeueRecords(transaction, 'synced');
-  await requeueRecords(transaction, 'rejected');
-  await clearRevisions(transaction);
+  await resetSyncStates(transaction);
   await saveSyncMetadata(transaction, { ...response, cursor: 0, hasMore: true });
 }

@@ -4,20 +4,21 @@ import { MAX_FILE_BYTES } from '@primed/domain';
 import { PDF_BYTES } from '@primed/server/testing/fixtures';
 import { setUpTestServer } from '@primed/server/testing/setUpTestServer';
 import { describe, expect, it, vi } from 'vitest';
+import { updateNote } from '../database/notes';
 import { listRejectedChanges, requeueRecords } from '../database/pendingRecords';
 import { buildData } from '../testing/recordData';
-import { openDevices, syncWithLostResponse } from '../testing/syncScenario';
+import { interceptNextResponse, openDevices, syncWithLostResponse } from '../testing/syncScenario';
 import { uploadSync } from './uploadSync';
 
 const testServer = await setUpTestServer({ environment: { STORAGE_QUOTA_MB: '1' } });
 const noteId = randomUUID();
 
-async function addDocument(device, content = PDF_BYTES) {
+async function addDocument(device, content = PDF_BYTES, id = noteId) {
   const { url } = await device.files.addFile(
     randomUUID(),
     await device.storage.writeCacheFile('picked', content),
   );
-  await device.saveRecord('note', noteId, buildData('note', { kind: 'document', fileUrl: url }));
+  await device.saveRecord('note', id, buildData('note', { kind: 'document', fileUrl: url }));
   return url;
 }
 
@@ -73,17 +74,35 @@ describe('uploadSync', () => {
     expect(await listRejectedChanges(device.database)).toMatchObject([{ code: 'storage_quota_exceeded' }]);
   });
 
-  it('uploads a file that the server has lost again when its record is retried', async () => {
-    const [first, second] = await openDevices(testServer);
-    const url = await addDocument(first);
-    await first.runSync(uploadSync);
-    await testServer.database.deleteFrom('media').execute();
-    await first.runSync();
+  it.each([
+    ['retried', (transaction) => requeueRecords(transaction, 'rejected')],
+    ['saved', (transaction) => updateNote(transaction, { id: noteId })],
+  ])(
+    'uploads a file that the server has lost again when its record is %s',
+    async (_description, queueRecord) => {
+      const [first, second] = await openDevices(testServer);
+      const url = await addDocument(first);
+      await first.runSync(uploadSync);
+      await testServer.database.deleteFrom('media').execute();
+      await first.runSync();
 
-    await first.database.runTransaction((transaction) => requeueRecords(transaction, 'rejected'));
-    await first.runSync(uploadSync);
+      await first.database.runTransaction(queueRecord);
+      await first.runSync(uploadSync);
 
-    expect(await readDocument(second, url)).toEqual(PDF_BYTES);
+      expect(await readDocument(second, url)).toEqual(PDF_BYTES);
+    },
+  );
+
+  it('skips the file of a document that is deleted during an earlier upload', async () => {
+    const [device] = await openDevices(testServer);
+    const noteIds = [randomUUID(), randomUUID()];
+    for (const id of noteIds) await addDocument(device, PDF_BYTES, id);
+    interceptNextResponse(device, () => Promise.all(noteIds.map((id) => device.deleteRecord('note', id))));
+    const uploadFile = vi.spyOn(device.files, 'uploadFile');
+
+    await device.runSync(uploadSync);
+
+    expect(uploadFile).toHaveBeenCalledOnce();
   });
 
   it('deletes the local file of a deleted record', async () => {
@@ -125,6 +144,16 @@ describe('downloading a file', () => {
     await readDocument(device, url);
 
     expect(downloadFile).toHaveBeenCalledOnce();
+  });
+
+  it.each([
+    ['unauthorized', 'sessions'],
+    ['file_not_found', 'media'],
+  ])('fails with %s when the server has no row in %s', async (code, tableName) => {
+    const { device, url } = await uploadFromOtherDevice();
+    await testServer.database.deleteFrom(tableName).execute();
+
+    await expect(device.files.getLocalUri(url)).rejects.toMatchObject({ code });
   });
 
   it('stores nothing when the response is not a media file', async () => {

@@ -12,6 +12,8 @@ export const uploadSync: SyncTask = {
     await files.deleteUnreferencedFiles();
     const temporaryErrors: unknown[] = [];
     for (const url of await listPendingUploadUrls(database)) {
+      // The user can delete a document while an earlier one uploads.
+      if (!(await listPendingUploadUrls(database)).includes(url)) continue;
       try {
         await files.uploadFile(url);
       } catch (error) {

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-const INLINE_TAGS = new Set(['a', 'b', 'code', 'em', 'i', 'mark', 's', 'span', 'strong', 'u']);
+export const INLINE_TAGS = new Set(['a', 'b', 'code', 'em', 'i', 'mark', 's', 'span', 'strong', 'u']);
 
 /** Returns the text of `html`. Every other tag than an inline style separates words, so digits never merge. */
 export function convertHtmlToText(html: string): string {

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import multipart from '@fastify/multipart';
-import { getMediaUrl, idSchema, MAX_FILE_BYTES, uploadResponseSchema } from '@primed/domain';
+import {
+  getMediaUrl,
+  idSchema,
+  MAX_FILE_BYTES,
+  mediaMetadataSchema,
+  uploadResponseSchema,
+} from '@primed/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies, Server } from '../dependencies';
@@ -13,6 +19,7 @@ const MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024;
 
 // A phone chooses `id`, so that it can refer to a file before the upload and repeat an upload safely.
 const uploadQuerySchema = z.object({ id: idSchema.optional() });
+const mediaParamsSchema = z.object({ id: idSchema });
 
 export async function registerMediaRoutes(server: Server, dependencies: Dependencies): Promise<void> {
   // The parser truncates a file at `fileSize`. The extra byte lets storeMedia detect an oversized one.
@@ -41,12 +48,14 @@ export async function registerMediaRoutes(server: Server, dependencies: Dependen
     },
   );
 
-  server.get('/media/:id', { schema: { params: z.object({ id: idSchema }) } }, async (request, reply) => {
-    const media = await getReadableMedia(
-      dependencies.database,
-      request.userId,
-      getMediaUrl(request.params.id),
-    );
+  server.get(
+    '/media/:id/metadata',
+    { schema: { params: mediaParamsSchema, response: { 200: mediaMetadataSchema } } },
+    ({ userId, params }) => getReadableMedia(dependencies.database, userId, getMediaUrl(params.id)),
+  );
+
+  server.get('/media/:id', { schema: { params: mediaParamsSchema } }, async ({ userId, params }, reply) => {
+    const media = await getReadableMedia(dependencies.database, userId, getMediaUrl(params.id));
     const content = await dependencies.mediaStorage.readFile(media.storageKey);
     return reply.type(media.mimeType).header('content-length', media.sizeBytes).send(content);
   });

@@ -1,7 +1,7 @@
 import type { RejectedRecord, SyncRecord } from '@primed/domain';
 import { lockUser } from '../account/users';
 import type { Database } from '../database/tables';
-import { createConflictCopy } from './conflictCopy';
+import { mergeRecord } from './mergeRecord';
 import {
   getChatId,
   listMessagesOfChats,
@@ -26,7 +26,7 @@ interface Merge extends PushResult {
   conflictCopies: StoredRecord[];
 }
 
-/** Merges `records` into the user's stored records. The strictly greater `updatedAt` wins. */
+/** Merges `records` into the user's stored records. */
 export async function pushRecords(
   database: Database,
   { userId, deviceId }: PushOrigin,
@@ -41,7 +41,7 @@ export async function pushRecords(
     const storedRecords = await listRecordsByIds(transaction, userId, relatedIds);
     const storedById = new Map(storedRecords.map((record) => [record.id, record]));
     const pushedRecords = records.map((record) => ({ ...record, deviceId }));
-    const { writesById, conflictCopies, ...result } = mergeRecords(storedById, pushedRecords);
+    const { writesById, conflictCopies, ...result } = mergeBatch(storedById, pushedRecords);
 
     for (const copy of conflictCopies) {
       const [existingCopy] = await listRecordsByIds(transaction, userId, [copy.id]);
@@ -64,7 +64,7 @@ export async function pushRecords(
   });
 }
 
-function mergeRecords(storedById: Map<string, StoredRecord>, pushedRecords: StoredRecord[]): Merge {
+function mergeBatch(storedById: Map<string, StoredRecord>, pushedRecords: StoredRecord[]): Merge {
   const merge: Merge = { writesById: new Map(), conflictCopies: [], winningRecords: [], rejectedRecords: [] };
   for (const pushed of pushedRecords) {
     const stored = storedById.get(pushed.id);
@@ -78,11 +78,10 @@ function mergeRecords(storedById: Map<string, StoredRecord>, pushedRecords: Stor
       });
       continue;
     }
-    const copy = stored && createConflictCopy(stored, pushed);
-    if (copy) merge.conflictCopies.push(copy);
-
-    if (!current || pushed.updatedAt > current.updatedAt) merge.writesById.set(pushed.id, pushed);
-    else if (current === stored) merge.winningRecords.push(stored);
+    const { record, conflictCopy } = current ? mergeRecord(current, pushed) : { record: pushed };
+    if (conflictCopy) merge.conflictCopies.push(conflictCopy);
+    if (record === stored) merge.winningRecords.push(stored);
+    else merge.writesById.set(record.id, record);
   }
   return merge;
 }

@@ -13,10 +13,13 @@ export function registerSyncRoutes(server: Server, { database, clock, settings }
     { bodyLimit: MAX_PUSH_BYTES, schema: { body: syncRequestSchema, response: { 200: syncResponseSchema } } },
     async ({ userId, body }) => {
       const validation = await validateRecords(database, dataSchemas, userId, body.records);
-      const push = await pushRecords(database, { userId, deviceId: body.deviceId }, validation.validRecords);
-      // A cursor from before a database restore counts revisions that no longer exist.
-      const isCursorValid = (body.syncEpoch ?? settings.SYNC_EPOCH) === settings.SYNC_EPOCH;
-      const page = await pullRecords(database, userId, isCursorValid ? body.cursor : 0);
+      // The cursor, revisions and bases from before a database restore refer to versions that no longer exist.
+      const isCurrentEpoch = (body.syncEpoch ?? settings.SYNC_EPOCH) === settings.SYNC_EPOCH;
+      const records = isCurrentEpoch
+        ? validation.validRecords
+        : validation.validRecords.map((record) => ({ ...record, revision: null, base: null }));
+      const push = await pushRecords(database, { userId, deviceId: body.deviceId }, records);
+      const page = await pullRecords(database, userId, isCurrentEpoch ? body.cursor : 0);
       const pulledIds = new Set(page.records.map((record) => record.id));
       return {
         ...page,

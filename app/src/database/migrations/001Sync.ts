@@ -20,6 +20,8 @@ export const SYNC_MIGRATION = `
     type TEXT NOT NULL,
     updated_at INTEGER NOT NULL,
     revision INTEGER,
+    -- The NoteBase JSON of a note that was edited since it was last synced.
+    base TEXT,
     status TEXT NOT NULL,
     rejection_code TEXT
   ) WITHOUT ROWID;

@@ -16,7 +16,7 @@ import {
 } from './noteSessionState';
 
 /** Counted from the first unsaved edit, so continuous typing does not postpone the save. */
-export const AUTOSAVE_DELAY_MS = 500;
+const AUTOSAVE_DELAY_MS = 500;
 
 /** One open note. It saves edits automatically and merges them with the changes that sync pulls. */
 export interface NoteSession {
@@ -32,7 +32,7 @@ export interface NoteSession {
   deleteNote(): Promise<void>;
   /** Saves the draft of a note that another device deleted. */
   restoreNote(): Promise<void>;
-  /** Saves pending edits, then shows the stored body. */
+  /** Shows the stored body. Unsaved edits of the body are saved instead, beside a conflict copy. */
   reloadNote(): Promise<void>;
   dismissRemoteChange(): void;
   /** Follows the stored note until the returned function is called. */
@@ -148,8 +148,8 @@ export function createNoteSession(options: NoteSessionOptions): NoteSession {
 
     reloadNote: () =>
       enqueueTask(async () => {
+        store.setState(({ draft, baseline }) => ({ isBodyEdited: draft.html !== baseline.html }));
         await writeDraft();
-        store.setState((state) => ({ isBodyEdited: hasUnsavedEdits(state) }));
         await readStoredNote();
       }),
 

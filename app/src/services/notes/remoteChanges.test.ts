@@ -77,20 +77,42 @@ describe('an edit on another device', () => {
 
     expect(await listStoredNotes(local)).toMatchObject([{ ...remoteFields, html: LOCAL_HTML }]);
   });
+});
 
-  it('replaces an edited body only on request', async () => {
-    const { session, editRemotely, syncDevices } = await openSharedNote();
+describe('an edit on another device after a synced edit here', () => {
+  async function openReplacedNote() {
+    const { local, session, editRemotely, syncDevices } = await openSharedNote();
     session.editBody(LOCAL_HTML, ORIGINAL_NOTE.html);
     await session.saveEdits();
     await syncDevices();
     await editRemotely({ html: REMOTE_HTML });
     await syncDevices();
-    const stateBeforeReload = session.store.getState();
+    return { local, session };
+  }
+
+  it('is reported without replacing the body', async () => {
+    const { session } = await openReplacedNote();
+
+    expect(session.store.getState()).toMatchObject({ draft: { html: LOCAL_HTML }, remoteChange: 'replaced' });
+  });
+
+  it('replaces the body on reloadNote', async () => {
+    const { session } = await openReplacedNote();
 
     await session.reloadNote();
 
-    expect(stateBeforeReload).toMatchObject({ draft: { html: LOCAL_HTML }, remoteChange: 'replaced' });
     expect(session.store.getState()).toMatchObject({ draft: { html: REMOTE_HTML }, remoteChange: null });
+  });
+
+  it('becomes the only conflict copy when reloadNote is called between two keystrokes', async () => {
+    const { local, session } = await openReplacedNote();
+    session.editBody('<p>local 1</p>', ORIGINAL_NOTE.html);
+
+    await session.reloadNote();
+    session.editBody('<p>local 12</p>', ORIGINAL_NOTE.html);
+    await session.finishEditing();
+
+    expect(await listStoredNotes(local)).toMatchObject([{ html: '<p>local 12</p>' }, { html: REMOTE_HTML }]);
   });
 });
 
