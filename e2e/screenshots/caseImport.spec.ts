@@ -19,6 +19,12 @@ test('importing a spreadsheet', async ({ page, backend, launchApp }) => {
   await pickCaseFile(page, 'PK\x03\x04');
   await page.getByText('This is a workbook').waitFor();
   await captureScreen(page, 'import-workbook');
+  await pickCaseFile(page, 'Date,Type,Role\n2020-03-15,ECMO,Primary');
+  await tapButton(page, 'Continue');
+  await selectRadio(page, 'VA ECMO');
+  await captureScreen(page, 'import-ecmo');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
   await pickCaseFile(page, SPREADSHEET_CSV);
   await page.getByText('Check the columns').waitFor();
   await captureScreen(page, 'import-columns');
@@ -56,6 +62,8 @@ test('importing an export twice', async ({ page, backend, launchApp }) => {
   await tapButton(page, 'Import 120 cases');
   await page.getByText('120 cases imported').waitFor();
   await captureScreen(page, 'import-result-complete');
+  // The covered Logbook list loads only its first page.
+  expect(await page.getByLabel(/ · (Primary|Assist)/).count()).toBeLessThanOrEqual(50);
   await tapButton(page, 'View logbook');
   await previewExport();
   await page.getByText('Nothing to import').waitFor();

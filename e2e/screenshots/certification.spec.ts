@@ -66,8 +66,8 @@ test('exam eligibility', async ({ page, backend, launchApp }) => {
     { cases, profile: { certificationGoal: { kind: 'abcpExamEligibility' } } },
   );
   await tapButton(page, 'Stats');
-  await tapButton(page, /cases to go/);
-  await page.getByText('52 of 75').waitFor();
+  await tapButton(page, /23 cases to go/);
+  await page.getByText('52 of 75', { exact: true }).waitFor();
   await captureScreen(page, 'certification-exam');
   await scrollToTop(page.getByRole('heading', { name: 'Cases', exact: true }));
   await captureScreen(page, 'certification-counted');

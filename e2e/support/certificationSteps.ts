@@ -54,6 +54,6 @@ export async function pickCaseFile(page, content) {
 
 export async function answerSpreadsheetQuestions(page) {
   await selectRadio(page, 'Day, month, year');
-  await page.getByRole('checkbox', { name: 'CPB', exact: true }).click();
+  await selectRadio(page, 'CPB');
   await selectRadio(page, 'Primary');
 }

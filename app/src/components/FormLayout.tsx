@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SCREEN_CONTENT_STYLE, SPACING } from '../constants/layout';
 import { createStyles } from '../constants/theme';
@@ -10,8 +10,6 @@ const FOCUSED_FIELD_MARGIN = 72;
 
 /** The body of a form screen. The focused field and the `footer` with its main action stay above the keyboard. */
 export function FormLayout({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -22,15 +20,22 @@ export function FormLayout({ footer, children }: { footer: ReactNode; children: 
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: bottomInset }}
-        style={[styles.footer, { paddingBottom: bottomInset }]}
-      >
-        <View style={styles.actions} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-          {footer}
-        </View>
-      </KeyboardStickyView>
+      <FormFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</FormFooter>
     </>
+  );
+}
+
+/** The bar below a scrolling body that holds the screen's main action. */
+export function FormFooter(props: Pick<ViewProps, 'children' | 'onLayout'>): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      style={[styles.footer, { paddingBottom: bottomInset }]}
+    >
+      <View style={styles.actions} {...props} />
+    </KeyboardStickyView>
   );
 }
 

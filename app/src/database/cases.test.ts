@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { openCaseDatabase } from '../screens/logbook/testing/caseDatabase';
+import { openCaseDatabase } from '../testing/caseDatabase';
 import { countCasesByProcedure, hasMatchingCase, listCases } from './cases';
 
 const CASES = [

@@ -43,6 +43,19 @@ export function listCases(reader: Reader, filter: CaseFilter, page: Page): Promi
   );
 }
 
+/** Lists the cases within `range`, oldest first. Without `range`, lists every case. */
+export function listCasesInRange(reader: Reader, range?: DateRange | null): Promise<LocalRecord<'case'>[]> {
+  return selectRecords(reader, 'case', 'WHERE date BETWEEN ? AND ? ORDER BY date, created_at', [
+    range?.startDate ?? '0000-01-01',
+    range?.endDate ?? '9999-12-31',
+  ]);
+}
+
+export async function findEarliestCaseDate(reader: Reader): Promise<string | null> {
+  const [row] = await reader.selectRows<{ date: string | null }>('SELECT min(date) AS date FROM cases');
+  return row?.date ?? null;
+}
+
 /** Returns the case that was entered last, whatever its date. */
 export async function findLastCreatedCase(reader: Reader): Promise<LocalRecord<'case'> | null> {
   const [record] = await selectRecords(

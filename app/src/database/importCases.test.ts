@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { formatCaseFile, parseCaseFile } from '@primed/domain';
+import { formatCaseFile, parseCaseFile, timestampSchema } from '@primed/domain';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { openNodeConnection } from '../testing/nodeStorage';
 import { buildData } from '../testing/recordData';
-import { listCasesInRange } from './certificationCases';
+import { findLastCreatedCase, listCasesInRange } from './cases';
 import { IMPORT_BATCH_SIZE, importCases } from './importCases';
 import { countRows, openLocalDatabase } from './localDatabase';
 
@@ -57,6 +57,27 @@ describe('importCases', () => {
     await runImport(parseCaseFile(new TextEncoder().encode(csv)).cases);
 
     expect(formatCaseFile((await listCasesInRange(database)).map(({ data }) => data))).toBe(csv);
+  });
+
+  it('treats the newest case of a file as the last one created', async () => {
+    await runImport(['2024-03-01', '2015-03-01'].map((date) => ({ ...buildData('case'), date })));
+
+    expect((await findLastCreatedCase(database)).data.date).toBe('2024-03-01');
+  });
+
+  it('keeps the last created case when an older log is imported', async () => {
+    await runImport([{ ...buildData('case'), date: '2024-03-01' }]);
+
+    await runImport([{ ...buildData('case'), date: '2015-03-01' }]);
+
+    expect((await findLastCreatedCase(database)).data.date).toBe('2024-03-01');
+  });
+
+  it('gives a case dated before 1970 a createdAt that the server accepts', async () => {
+    await runImport([{ ...buildData('case'), date: '1969-03-01' }]);
+
+    const { data } = await findLastCreatedCase(database);
+    expect(timestampSchema.safeParse(data.createdAt).success).toBe(true);
   });
 
   it('reports progress after each batch', async () => {

@@ -1,5 +1,5 @@
 import { selectNewCases, type CaseFields } from '@primed/domain';
-import { listCasesInRange } from './certificationCases';
+import { listCasesInRange } from './cases';
 import type { Reader, Transaction } from './localDatabase';
 import { saveRecords } from './records';
 
@@ -29,12 +29,13 @@ export async function importCases(
   const newCases = await findNewCases(transaction, cases);
   // Ids in ascending order pass through each id index once, instead of rewriting its pages in every batch.
   const ids = newCases.map(() => createId()).sort();
-  // Ascending createdAt values keep the cases of one date in the file's order.
-  const firstCreationTime = transaction.startTime - newCases.length;
-  const records = newCases.map((fields, index) => ({
-    id: ids[index] as string,
-    data: { ...fields, createdAt: new Date(firstCreationTime + index).toISOString() },
-  }));
+  const latestCreationTime = transaction.startTime - newCases.length;
+  const records = newCases.map((fields, index) => {
+    // An imported case counts as created on its date, so an old log does not set the form's defaults.
+    // Adding index keeps the cases of one date in the file's order.
+    const creationTime = Math.min(Math.max(0, Date.parse(fields.date)), latestCreationTime) + index;
+    return { id: ids[index] as string, data: { ...fields, createdAt: new Date(creationTime).toISOString() } };
+  });
   for (let offset = 0; offset < records.length; offset += IMPORT_BATCH_SIZE) {
     const batch = records.slice(offset, offset + IMPORT_BATCH_SIZE);
     await saveRecords(transaction, 'case', batch);

@@ -2,7 +2,7 @@ import { formatCaseFile } from '@primed/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/toasts';
-import { listCasesInRange } from '../database/certificationCases';
+import { listCasesInRange } from '../database/cases';
 import { useDevice } from '../device/DeviceContext';
 import { toLocalDate } from '../localization/formatters';
 import { useAccount } from '../store/AuthContext';

@@ -5,6 +5,7 @@ import {
   matchesCaseCategory,
   type CaseCategory,
   type CertificationCase,
+  type CertificationRequirement,
   type CertificationRules,
   type RequirementId,
 } from './certificationRules';
@@ -23,7 +24,7 @@ export interface CategoryCount {
   limit: number | null;
 }
 
-export interface CountedCase {
+interface CountedCase {
   id: string;
   categories: CaseCategory[];
 }
@@ -37,9 +38,10 @@ interface CaseCounts {
 }
 
 export interface CertificationProgress extends CaseCounts {
-  /** At most `target`: a surplus in one requirement does not make up for another. */
+  /** The count of the first requirement. Can exceed `target`. */
   counted: number;
   target: number;
+  /** The fewest further cases that can meet every requirement. */
   remaining: number;
   isComplete: boolean;
   requirements: RequirementProgress[];
@@ -73,6 +75,16 @@ function countCases(rules: CertificationRules, sortedCases: CertificationCase[])
   return { categoryCounts, countedCases, overLimitCaseIds };
 }
 
+function getRequirementProgress(
+  { id, target, categories }: CertificationRequirement,
+  { countedCases }: CaseCounts,
+): RequirementProgress {
+  const counted = countedCases.filter((entry) =>
+    entry.categories.some((category) => categories.includes(category)),
+  ).length;
+  return { id, counted, target, remaining: Math.max(0, target - counted) };
+}
+
 /** Counts the `cases` within `period` toward `goal`. A null `period` includes every date. */
 export function getCertificationProgress(
   goal: CertificationGoal,
@@ -85,23 +97,10 @@ export function getCertificationProgress(
   );
   const caseCounts = countCases(rules, periodCases.sort(compareCases));
 
-  const requirements: RequirementProgress[] = [];
-  const overall = { target: 0, remaining: 0 };
-  for (const { id, target, categories, isSubset } of rules.requirements) {
-    const counted = caseCounts.countedCases.filter((entry) =>
-      entry.categories.some((category) => categories.includes(category)),
-    ).length;
-    const remaining = Math.max(0, target - counted);
-    requirements.push({ id, counted, target, remaining });
-    if (isSubset) continue;
-    overall.target += target;
-    overall.remaining += remaining;
-  }
-  return {
-    ...overall,
-    counted: overall.target - overall.remaining,
-    isComplete: requirements.every(({ remaining }) => remaining === 0),
-    requirements,
-    ...caseCounts,
-  };
+  const requirements = rules.requirements.map((requirement) =>
+    getRequirementProgress(requirement, caseCounts),
+  );
+  const { counted, target } = getRequirementProgress(rules.requirements[0], caseCounts);
+  const remaining = Math.max(...requirements.map((requirement) => requirement.remaining));
+  return { counted, target, remaining, isComplete: remaining === 0, requirements, ...caseCounts };
 }

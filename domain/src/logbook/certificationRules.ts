@@ -5,7 +5,7 @@ import type { CertificationGoal } from './certificationGoal';
 /** The part of a case that certification depends on. */
 export type CertificationCase = CreditFields & Pick<CaseFields, 'date' | 'isPediatric'> & { id: string };
 
-export type BoardGoalKind = Exclude<CertificationGoal['kind'], 'custom'>;
+type BoardGoalKind = Exclude<CertificationGoal['kind'], 'custom'>;
 export type CaseCategory = 'primary' | 'secondary' | 'performedCpb' | 'pediatricCpb' | 'anyCase';
 export type RequirementId = 'activities' | 'primaryActivities' | 'cpbCases' | 'pediatricCases' | 'cases';
 
@@ -13,26 +13,25 @@ export interface CertificationRequirement {
   id: RequirementId;
   target: number;
   categories: CaseCategory[];
-  /** True for a minimum within another requirement. It adds nothing to the overall target. */
-  isSubset?: boolean;
 }
 
 export interface CertificationRules {
   rulesUrl: string | null;
   /** Dates as `MM-DD`. The deadline is in the year in which the period ends. Null if no period recurs. */
   annualPeriod: { start: string; filingDeadline: string | null } | null;
-  requirements: CertificationRequirement[];
+  /** The first is the goal's headline count. One case can count toward several. */
+  requirements: [CertificationRequirement, ...CertificationRequirement[]];
   /** The most cases of a category that count in one period. */
   categoryLimits: Partial<Record<CaseCategory, number>>;
 }
 
-export const BOARD_RULES: Record<BoardGoalKind, CertificationRules> = {
+const BOARD_RULES: Record<BoardGoalKind, CertificationRules> = {
   abcpRecertification: {
     rulesUrl: 'https://www.abcp.org/for-ccps/recertification/clinical-activity',
     annualPeriod: { start: '07-01', filingDeadline: '07-31' },
     requirements: [
       { id: 'activities', target: 40, categories: ['primary', 'secondary'] },
-      { id: 'primaryActivities', target: 25, categories: ['primary'], isSubset: true },
+      { id: 'primaryActivities', target: 25, categories: ['primary'] },
     ],
     categoryLimits: { secondary: 15 },
   },

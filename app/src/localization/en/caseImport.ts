@@ -91,6 +91,16 @@ export const caseImport = {
       hint_one: 'Used for {{count, number}} row without a role.',
       hint_other: 'Used for {{count, number}} rows without a role.',
     },
+    ecmoType: {
+      title: 'Which kind of ECMO was it?',
+      hint_one: 'Used for {{count, number}} row that doesn’t say VA or VV.',
+      hint_other: 'Used for {{count, number}} rows that don’t say VA or VV.',
+    },
+    ecmoTypes: {
+      ECMO_VA: 'Veno-arterial',
+      ECMO_VV: 'Veno-venous',
+      other: 'Mixed or unknown. Earns no credit until you edit the case.',
+    },
     dateOrders: {
       monthFirst: 'Month, day, year',
       dayFirst: 'Day, month, year',
@@ -116,7 +126,12 @@ export const caseImport = {
     restart: 'Start over',
     firstSyncPending: 'Your logbook hasn’t fully reached this phone yet, so duplicates may be missed.',
     row: 'Row {{rowNumber}}',
-    ignoredReasons: { title: 'Title', total: 'Total', repeatedHeader: 'Repeated column names' },
+    ignoredReasons: {
+      title: 'Title',
+      total: 'Total',
+      repeatedHeader: 'Repeated column names',
+      unfilled: 'Not filled in',
+    },
     import_one: 'Import {{count, number}} case',
     import_other: 'Import {{count, number}} cases',
   },
@@ -131,7 +146,6 @@ export const caseImport = {
     temperature_invalid:
       'Lowest temperature “{{value}}” isn’t from {{minTemperature}} to {{maxTemperature}} °C.',
     procedure_type_unknown: 'Procedure “{{value}}” isn’t CPB, VA ECMO, VV ECMO, VAD, IABP or Other.',
-    ecmo_mode_missing: '“{{value}}” doesn’t say whether it was VA or VV.',
     role_unknown: 'Role “{{value}}” isn’t Primary, Assist or Student.',
     credit_unknown: 'Activity credit “{{value}}” isn’t Primary, Secondary or None.',
     flag_invalid: '{{field}} “{{value}}” isn’t Yes or No.',

@@ -53,6 +53,7 @@ export const certification = {
   shortfall_other: '{{count, number}} cases short',
   complete: 'Goal reached',
   countOfTarget: '{{counted, number}} of {{target, number}}',
+  pediatricCountOfTarget: '{{counted, number}}\u00A0of\u00A0{{target, number}}\u00A0pediatric',
   startsOn: 'starts {{date}}',
   endsOn: 'ends {{date}}',
   endedOn: 'ended {{date}}',

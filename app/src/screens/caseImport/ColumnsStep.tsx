@@ -6,7 +6,7 @@ import { FieldError } from '../../components/Field';
 import { FormLayout } from '../../components/FormLayout';
 import { Section } from '../../components/SectionHeader';
 import { showActionSheet, type Action } from '../../store/overlayStore';
-import { StepHeading } from '../certification/StepHeading';
+import { StepHeading } from '../../components/StepHeading';
 import { ColumnRow } from './ColumnRow';
 import { ContinueButton } from './ContinueButton';
 import { setColumnField, type ImportDraft } from './importDraft';

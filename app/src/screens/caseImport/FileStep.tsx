@@ -10,7 +10,7 @@ import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FormLayout } from '../../components/FormLayout';
 import { ListRow } from '../../components/ListRow';
-import { StepHeading } from '../certification/StepHeading';
+import { StepHeading } from '../../components/StepHeading';
 import type { FileError } from './readPickedFile';
 
 const FILE_LIMITS = { maxMegabytes: MAX_CASE_FILE_BYTES / 1024 ** 2, maxRowCount: MAX_CASE_FILE_ROW_COUNT };

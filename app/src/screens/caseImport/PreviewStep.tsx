@@ -1,15 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Field';
-import { Text } from '../../components/Text';
-import { SPACING } from '../../constants/layout';
+import { Footnote } from '../../components/Footnote';
 import { useLastSyncedAt } from '../../hooks/useSyncActivity';
 import { formatError } from '../../localization/formatters';
-import { StepHeading } from '../certification/StepHeading';
+import { StepHeading } from '../../components/StepHeading';
 import { CategoryTiles } from './CategoryTiles';
 import type { ImportPreview, PreviewCategory } from './importPreview';
 import { RowListLayout } from './RowListLayout';
@@ -53,11 +51,9 @@ export function PreviewStep({ preview, importError, onImport, onRestart }: Previ
       />
       {isFirstSyncPending && <Banner icon={CloudOff} message={t('caseImport.preview.firstSyncPending')} />}
       <CategoryTiles preview={preview} selectedCategory={category} onSelect={setCategory} />
-      <Text variant="caption" color="textSecondary" style={styles.categoryHint}>
+      <Footnote>
         {rows.length > 0 ? t(`caseImport.preview.${category}.hint`) : t('caseImport.preview.noRows')}
-      </Text>
+      </Footnote>
     </RowListLayout>
   );
 }
-
-const styles = StyleSheet.create({ categoryHint: { paddingHorizontal: SPACING.xs } });

@@ -1,17 +1,16 @@
-import { CASE_ROLES, PROCEDURE_TYPES, type CaseFileQuestion } from '@primed/domain';
+import { ECMO_TYPE_CHOICES, type CaseFileQuestion } from '@primed/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { FormLayout } from '../../components/FormLayout';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectionCard } from '../../components/SelectionCard';
 import { Text } from '../../components/Text';
-import { PROCEDURE_COLORS } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { formatFullDate } from '../../localization/formatters';
-import { StepHeading } from '../certification/StepHeading';
+import { StepHeading } from '../../components/StepHeading';
+import { ProcedurePicker } from '../logbook/ProcedurePicker';
+import { RolePicker } from '../logbook/RolePicker';
 import type { DraftStepProps } from './ColumnsStep';
 import { ContinueButton } from './ContinueButton';
 import { setAnswers, type ImportAnswers } from './importDraft';
@@ -60,7 +59,7 @@ function AnswerChoices({ question, answers, onAnswer }: AnswerChoicesProps): Rea
   switch (question.kind) {
     case 'dateOrder':
       return (
-        <View role="radiogroup" aria-label={t('logbook.fields.date')} style={styles.dateOrders}>
+        <View role="radiogroup" aria-label={t('logbook.fields.date')} style={styles.choices}>
           {question.choices.map(({ dateOrder, date }) => (
             <SelectionCard
               key={dateOrder}
@@ -72,25 +71,30 @@ function AnswerChoices({ question, answers, onAnswer }: AnswerChoicesProps): Rea
           ))}
         </View>
       );
-    case 'defaultProcedureType':
+    case 'ecmoType':
       return (
-        <View style={styles.procedureTypes}>
-          {PROCEDURE_TYPES.map((type) => (
-            <Chip
-              key={type}
-              label={t(`logbook.procedureTypes.${type}`)}
-              dotColor={PROCEDURE_COLORS[type]}
-              isSelected={answers.defaultProcedureType === type}
-              onPress={() => onAnswer({ defaultProcedureType: type })}
+        <View role="radiogroup" aria-label={t('caseImport.questions.ecmoType.title')} style={styles.choices}>
+          {ECMO_TYPE_CHOICES.map((ecmoType) => (
+            <SelectionCard
+              key={ecmoType}
+              title={t(`logbook.procedureTypes.${ecmoType}`)}
+              description={t(`caseImport.questions.ecmoTypes.${ecmoType}`)}
+              isSelected={answers.ecmoType === ecmoType}
+              onSelect={() => onAnswer({ ecmoType })}
             />
           ))}
         </View>
       );
+    case 'defaultProcedureType':
+      return (
+        <ProcedurePicker
+          value={answers.defaultProcedureType ?? null}
+          onChange={(defaultProcedureType) => onAnswer({ defaultProcedureType })}
+        />
+      );
     case 'defaultRole':
       return (
-        <SegmentedControl
-          label={t('logbook.fields.role')}
-          options={CASE_ROLES.map((role) => ({ value: role, label: t(`logbook.roles.${role}`) }))}
+        <RolePicker
           value={answers.defaultRole ?? null}
           onChange={(defaultRole) => onAnswer({ defaultRole })}
         />
@@ -98,7 +102,4 @@ function AnswerChoices({ question, answers, onAnswer }: AnswerChoicesProps): Rea
   }
 }
 
-const styles = StyleSheet.create({
-  dateOrders: { gap: SPACING.sm },
-  procedureTypes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});
+const styles = StyleSheet.create({ choices: { gap: SPACING.sm } });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
+import { FormFooter } from '../../components/FormLayout';
 import { ListRow } from '../../components/ListRow';
-import { useBottomInset } from '../../components/Screen';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
-import { createStyles } from '../../constants/theme';
 import type { PreviewRow } from './importPreview';
 import { describePreviewRow } from './importText';
 
@@ -18,8 +17,6 @@ interface RowListLayoutProps {
 
 /** A step whose body is a virtualized list of the file's rows. */
 export function RowListLayout({ rows, footer, children }: RowListLayoutProps): ReactNode {
-  const styles = useStyles();
-  const paddingBottom = SPACING.md + useBottomInset();
   return (
     <>
       <VirtualList
@@ -35,20 +32,12 @@ export function RowListLayout({ rows, footer, children }: RowListLayoutProps): R
           );
         }}
       />
-      <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+      <FormFooter>{footer}</FormFooter>
     </>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-}));
+});

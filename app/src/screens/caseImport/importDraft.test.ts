@@ -106,14 +106,14 @@ describe('confirmStep', () => {
   });
 
   it('lists an invalid row once, with all of its reasons', async () => {
-    const draft = buildDraft('Date,Type,Role', '2020-03-15,CPB,Primary', '2020-02-31,ECMO,Primary');
+    const draft = buildDraft('Date,Type,Role', '2020-03-15,CPB,Primary', '2020-02-31,CPB,Chief');
 
     const { preview } = await confirmStep(database, draft);
 
     expect(preview.invalidRows.map(describePreviewRow)).toEqual([
       {
         title: 'Row 3',
-        lines: ['“2020-02-31” isn’t a valid date.', '“ECMO” doesn’t say whether it was VA or VV.'],
+        lines: ['“2020-02-31” isn’t a valid date.', 'Role “Chief” isn’t Primary, Assist or Student.'],
       },
     ]);
   });

@@ -4,12 +4,13 @@ import {
   type CaseField,
   type CaseFileColumn,
   type CaseFileOptions,
+  type CaseFileQuestion,
   type CaseFileResult,
 } from '@primed/domain';
 import type { Reader } from '../../database/localDatabase';
 import { createImportPreview, type ImportPreview } from './importPreview';
 
-export type ImportAnswers = Pick<CaseFileOptions, 'dateOrder' | 'defaultProcedureType' | 'defaultRole'>;
+export type ImportAnswers = Pick<CaseFileOptions, CaseFileQuestion['kind']>;
 
 /**
  * A picked file and the user's choices for it. Parsing 50,000 rows blocks a phone for seconds, so an edit

@@ -2,7 +2,7 @@ import type { CaseFields, CaseFileResult, CaseFileRowError, IgnoredRow } from '@
 import { findNewCases } from '../../database/importCases';
 import type { Reader } from '../../database/localDatabase';
 
-export interface InvalidRow {
+interface InvalidRow {
   rowNumber: number;
   errors: CaseFileRowError[];
 }

@@ -6,8 +6,7 @@ import { createDraft, type ImportDraft } from './importDraft';
 const TEMPORARY_PATH = 'case-import.tmp';
 
 export type FileError = Pick<CaseFileError, 'code' | 'rowNumber'>;
-export type PickedFileResult =
-  { draft: ImportDraft; fileError: null } | { draft: null; fileError: FileError };
+type PickedFileResult = { draft: ImportDraft; fileError: null } | { draft: null; fileError: FileError };
 
 /** Parses the picker's copy of a file. Always deletes that copy, because it can hold patient names. */
 export async function readPickedFile(

@@ -12,6 +12,7 @@ import { FormLayout } from '../../components/FormLayout';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SelectionCard } from '../../components/SelectionCard';
+import { StepHeading } from '../../components/StepHeading';
 import { showToast } from '../../components/toasts';
 import { SPACING } from '../../constants/layout';
 import { queueProfileUpdate } from '../../database/profile';
@@ -23,7 +24,6 @@ import { createFormResolver } from '../../services/formResolver';
 import { playSuccessHaptic } from '../../services/haptics';
 import { CustomGoalFields } from './CustomGoalFields';
 import { getGoalFormValues, goalFormSchema } from './goalForm';
-import { StepHeading } from './StepHeading';
 
 const GOAL_CHOICES = [
   { kind: 'abcpRecertification', icon: Award },

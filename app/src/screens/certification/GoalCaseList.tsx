@@ -9,7 +9,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { SPACING } from '../../constants/layout';
-import type { GoalStatus } from '../../database/certificationCases';
+import type { GoalStatus } from '../../database/goalStatus';
 import type { LocalRecord } from '../../database/records';
 import { formatFullDate, joinDetails } from '../../localization/formatters';
 import { useAppNavigation } from '../../navigation/screenParams';

@@ -1,17 +1,17 @@
-import { getCertificationRules, type CertificationGoal } from '@primed/domain';
+import { getCertificationRules } from '@primed/domain';
 import { openURL } from 'expo-linking';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Info from 'lucide-react-native/icons/info';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/SectionHeader';
 import { showErrorToast } from '../../components/toasts';
 import { SPACING } from '../../constants/layout';
-import type { GoalStatus } from '../../database/certificationCases';
+import type { GoalStatus } from '../../database/goalStatus';
 import { toLocalDate } from '../../localization/formatters';
 import { CountingRulesRow } from './CountingRulesRow';
 import { ProgressSummary } from './ProgressSummary';
@@ -22,6 +22,7 @@ import { RequirementRow } from './RequirementRow';
 export function GoalOverview({ status }: { status: GoalStatus }): ReactNode {
   const { t } = useTranslation();
   const { goal, period, progress } = status;
+  const { rulesUrl } = getCertificationRules(goal);
   return (
     <>
       <RowGroup>
@@ -38,26 +39,18 @@ export function GoalOverview({ status }: { status: GoalStatus }): ReactNode {
             <RequirementRow key={requirement.id} requirement={requirement} />
           ))}
           {goal.kind !== 'custom' && <CountingRulesRow categoryCounts={progress.categoryCounts} />}
+          {rulesUrl && (
+            <ListRow
+              role="link"
+              icon={ExternalLink}
+              title={t('certification.rulesLink')}
+              onPress={() => openURL(rulesUrl).catch(showErrorToast)}
+            />
+          )}
         </RowGroup>
       </Section>
-      <EstimateNotice goal={goal} />
+      <Footnote>{t(`certification.goals.${goal.kind}.notice`)}</Footnote>
     </>
-  );
-}
-
-function EstimateNotice({ goal }: { goal: CertificationGoal }): ReactNode {
-  const { t } = useTranslation();
-  const { rulesUrl } = getCertificationRules(goal);
-  const action = rulesUrl
-    ? { label: t('certification.rulesLink'), onPress: () => openURL(rulesUrl).catch(showErrorToast) }
-    : undefined;
-  return (
-    <Banner
-      icon={Info}
-      tone="accent"
-      message={t(`certification.goals.${goal.kind}.notice`)}
-      action={action}
-    />
   );
 }
 

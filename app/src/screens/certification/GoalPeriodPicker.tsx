@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { findEarliestCaseDate } from '../../database/certificationCases';
+import { findEarliestCaseDate } from '../../database/cases';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { toLocalDate } from '../../localization/formatters';
 import { formatPeriodDates } from '../../services/report/reportText';

@@ -1,3 +1,4 @@
+import type { CertificationProgress } from '@primed/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -12,8 +13,9 @@ const RING_RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const CIRCLE = { cx: CENTER, cy: CENTER, r: RING_RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
-/** Decorative: the text beside it states the same numbers. `counted` is at most `target`. */
-export function ProgressRing({ counted, target }: { counted: number; target: number }): ReactNode {
+/** Decorative: the text beside it states the same numbers. */
+export function ProgressRing({ progress }: { progress: CertificationProgress }): ReactNode {
+  const { counted, target, isComplete } = progress;
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.ring}>
@@ -22,9 +24,9 @@ export function ProgressRing({ counted, target }: { counted: number; target: num
         {counted > 0 && (
           <Circle
             {...CIRCLE}
-            stroke={counted === target ? colors.success : colors.primary}
+            stroke={isComplete ? colors.success : colors.primary}
             strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * counted) / target, CIRCUMFERENCE]}
+            strokeDasharray={[CIRCUMFERENCE * Math.min(1, counted / target), CIRCUMFERENCE]}
             transform={`rotate(-90 ${CENTER} ${CENTER})`}
           />
         )}

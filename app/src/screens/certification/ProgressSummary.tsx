@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../constants/typography';
-import type { GoalStatus } from '../../database/certificationCases';
+import type { GoalStatus } from '../../database/goalStatus';
 import { joinDetails, toLocalDate } from '../../localization/formatters';
 import { ProgressRing } from './ProgressRing';
-import { formatPeriodBoundary, formatRemainingCases } from './progressText';
+import { formatPeriodBoundary, formatProgressCounts, formatRemainingCases } from './progressText';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -21,13 +21,12 @@ export function ProgressSummary({
 }): ReactNode {
   const { t } = useTranslation();
   const { goal, period, progress } = status;
-  const { counted, target } = progress;
   const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   const today = toLocalDate();
   return (
     <View style={styles.summary}>
       <View style={[styles.content, hasLargeText && styles.stackedContent]}>
-        <ProgressRing counted={counted} target={target} />
+        <ProgressRing progress={progress} />
         <View style={styles.texts}>
           <Text variant="overline" color="textSecondary">
             {t(`certification.goals.${goal.kind}.name`)}
@@ -35,7 +34,7 @@ export function ProgressSummary({
           <Text variant="title">{formatRemainingCases(progress, period, today)}</Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails([
-              t('certification.countOfTarget', { counted, target }),
+              formatProgressCounts(progress),
               period && formatPeriodBoundary(period, today).replaceAll(' ', NO_BREAK_SPACE),
             ])}
           </Text>

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { describeDeadline, formatRemainingCases } from './progressText';
+import { describeDeadline, formatProgressCounts, formatRemainingCases } from './progressText';
 
 const PERIOD = { startDate: '2025-07-01', endDate: '2026-06-30', filingDeadline: '2026-07-31' };
 
@@ -11,6 +11,16 @@ describe('formatRemainingCases', () => {
     [0, '2026-07-01', 'Goal reached'],
   ])('formats %i remaining on %s as "%s"', (remaining, today, expected) => {
     expect(formatRemainingCases({ remaining, isComplete: remaining === 0 }, PERIOD, today)).toBe(expected);
+  });
+});
+
+describe('formatProgressCounts', () => {
+  it('states the pediatric count apart from the total', () => {
+    const requirements = [{ id: 'pediatricCases', counted: 6, target: 10 }];
+
+    expect(formatProgressCounts({ counted: 52, target: 75, requirements })).toMatch(
+      /^52 of 75\s·\s6\sof\s10\spediatric$/,
+    );
   });
 });
 

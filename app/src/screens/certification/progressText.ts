@@ -14,6 +14,16 @@ export function formatRemainingCases(
   return t(hasEnded ? 'certification.shortfall' : 'certification.remaining', { count: remaining });
 }
 
+/** Formats as "34 of 40", or as "52 of 75 · 6 of 10 pediatric" if the goal requires pediatric cases. */
+export function formatProgressCounts({ counted, target, requirements }: CertificationProgress): string {
+  const pediatric = requirements.find(({ id }) => id === 'pediatricCases');
+  return joinDetails([
+    t('certification.countOfTarget', { counted, target }),
+    pediatric &&
+      t('certification.pediatricCountOfTarget', { counted: pediatric.counted, target: pediatric.target }),
+  ]);
+}
+
 /** Formats as "starts Jul 1", "ends Jun 30" or "ended Jun 30". */
 export function formatPeriodBoundary({ startDate, endDate }: CertificationPeriod, today: string): string {
   if (today < startDate) return t('certification.startsOn', { date: formatShortDate(startDate) });

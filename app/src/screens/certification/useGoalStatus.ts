@@ -1,6 +1,6 @@
 import { getCertificationPeriod, type CertificationGoal } from '@primed/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getGoalStatus, type GoalStatus } from '../../database/certificationCases';
+import { getGoalStatus, type GoalStatus } from '../../database/goalStatus';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 
 /** Reads the progress toward `goal` in the period that contains `date`. */

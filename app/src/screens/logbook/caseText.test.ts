@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '@primed/domain';
 import { describe, expect, it } from 'vitest';
 import { formatCaseSubtitle, formatCaseTitle } from './caseText';
-import { buildCase } from './testing/caseDatabase';
+import { buildCase } from '../../testing/caseDatabase';
 
 describe('formatCaseTitle', () => {
   it.each([

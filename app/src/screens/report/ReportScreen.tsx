@@ -1,15 +1,14 @@
 import type { CertificationGoal } from '@primed/domain';
 import FileText from 'lucide-react-native/icons/file-text';
-import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/Field';
+import { Footnote } from '../../components/Footnote';
 import { FormLayout } from '../../components/FormLayout';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
@@ -83,7 +82,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
               {caseCount === 0 && <FieldError message={t('report.noCases')} />}
             </Card>
             <ReportFields control={control} />
-            <Banner icon={Info} tone="accent" message={t('report.contents')} />
+            <Footnote>{t('report.contents')}</Footnote>
           </FormLayout>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { initializeProfile } from '../../database/profile';
-import { openCaseDatabase } from '../../screens/logbook/testing/caseDatabase';
+import { openCaseDatabase } from '../../testing/caseDatabase';
 import { createReport } from './createReport';
 import { readReportContent } from './reportContent';
 
@@ -70,6 +70,14 @@ describe('createReport', () => {
     const html = await createReportHtml({ cases, range: ABCP_YEAR, profile: ABCP_PROFILE });
 
     expect(html).toContain('<b>2 of 40</b>');
+  });
+
+  it('shows each exam requirement against its own target', async () => {
+    const profile = { certificationGoal: { kind: 'abcpExamEligibility' } };
+
+    const html = await createReportHtml({ cases: [{}, { isPediatric: true }], profile });
+
+    expect(listMatches(html, /<b>(\d+ of \d+)</g)).toEqual(['2 of 75', '1 of 10']);
   });
 
   it('marks the sixteenth secondary case as over the limit', async () => {

@@ -1,6 +1,6 @@
 import { getCertificationPeriod, type CertificationGoal } from '@primed/domain';
-import type { DateRange } from '../../database/cases';
-import { getGoalStatus, listCasesInRange, type GoalStatus } from '../../database/certificationCases';
+import { listCasesInRange, type DateRange } from '../../database/cases';
+import { getGoalStatus, type GoalStatus } from '../../database/goalStatus';
 import type { Reader } from '../../database/localDatabase';
 import { getProfile } from '../../database/profile';
 import type { LocalRecord } from '../../database/records';

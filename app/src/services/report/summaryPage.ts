@@ -1,5 +1,5 @@
 import { CASE_ROLES, PROCEDURE_TYPES, type CaseFields } from '@primed/domain';
-import type { GoalStatus } from '../../database/certificationCases';
+import type { GoalStatus } from '../../database/goalStatus';
 import { formatCount, formatFullDate, joinDetails } from '../../localization/formatters';
 import { t } from '../../localization/i18n';
 import { formatElement } from './formatElement';

@@ -1,7 +1,7 @@
 import { collapseWhitespace } from '../../text';
 import { parseDateCandidates } from './dateCell';
 import { isClockHeader } from './headerCell';
-import { parseCredit, parseFlag, parseProcedureType, parseRole } from './labelCell';
+import { findProcedureType, parseCredit, parseFlag, parseRole } from './labelCell';
 import { memoizeByCell } from './memoize';
 import { parseMinutes, parseTemperature } from './numberCell';
 import { isBlankCell, parseTextCell } from './textCell';
@@ -71,12 +71,8 @@ function parseValue(
   switch (field) {
     case 'date':
       return parseDate(text, format.dateOrders);
-    case 'procedureType': {
-      const type = parseProcedureType(text);
-      return type === 'ECMO'
-        ? { errorCode: 'ecmo_mode_missing' }
-        : requireValue(type, 'procedure_type_unknown');
-    }
+    case 'procedureType':
+      return requireValue(findProcedureType(text), 'procedure_type_unknown');
     case 'role':
       return requireValue(parseRole(text), 'role_unknown');
     case 'activityCredit':

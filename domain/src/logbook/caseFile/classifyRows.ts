@@ -10,8 +10,10 @@ import { splitWords } from './words';
 // Matches the whole label, so that "Total arch replacement" is not a total.
 const TOTAL_LABEL_PATTERN =
   /^(?:\S+ ){0,2}(?:(?:sub)?totals?|sum|average|avg|mean|median|count|summe|gesamt|totaal|totale)(?: (?:\d+|cases?|minutes|mins?|time|cpb|bypass|number|of|rows|for .*))*$/;
+// What a template leaves in its unused rows: unticked checkboxes and formulas without input.
+const UNFILLED_CELL_PATTERN = /^(?:false|falsch|[0:.,]+|#[a-z/0]+[!?]?)$/i;
 
-export interface ClassifiedRows {
+interface ClassifiedRows {
   caseRows: Row[];
   ignoredRows: IgnoredRow[];
 }
@@ -27,7 +29,7 @@ function isSameHeader(cell: string, header: string): boolean {
   return hasSameName && (unit === null || unit === getHeaderUnit(header));
 }
 
-/** Separates titles, totals and repeated headers from cases. Below the header, a dated row is always a case. */
+/** Separates the rows that are not cases from those that are. Below the header, a dated row is always a case. */
 export function classifyRows({ headers, titleRows, bodyRows }: Table): ClassifiedRows {
   const isDate = memoizeByCell(isDateCell);
   const getField = memoizeByCell(getHeaderField);
@@ -38,8 +40,13 @@ export function classifyRows({ headers, titleRows, bodyRows }: Table): Classifie
     if (dateIndex >= 0 ? isDate(cells[dateIndex] ?? '') : cells.some(isDate)) return null;
 
     const filledCells = listFilledCells(cells);
+    const hasSequenceNumber = /^\d+$/.test(cells[firstColumnIndex] ?? '') && firstColumnIndex !== dateIndex;
+    const valueCells = hasSequenceNumber ? filledCells.slice(1) : filledCells;
+    if (valueCells.every((cell) => UNFILLED_CELL_PATTERN.test(cell))) return 'unfilled';
+
     const label = splitWords(filledCells[0] ?? '').join(' ');
-    if (TOTAL_LABEL_PATTERN.test(label)) return 'total';
+    const dateLabel = splitWords(cells[dateIndex] ?? '').join(' ');
+    if (TOTAL_LABEL_PATTERN.test(label) || TOTAL_LABEL_PATTERN.test(dateLabel)) return 'total';
 
     const fields = filledCells.map(getField).filter(Boolean);
     if (fields.includes('date') && fields.length > 1) {

@@ -31,7 +31,7 @@ const MAX_DATE_LENGTH = 60;
 const FIRST_SHORT_YEAR_OF_1900S = 69;
 
 /** The `YYYY-MM-DD` date that a cell denotes in each order, or null where it is invalid. */
-export type DateCandidates = Record<DateOrder, string | null>;
+type DateCandidates = Record<DateOrder, string | null>;
 
 function formatDate(year: string, month: string, day: string): string | null {
   const century = Number(year) < FIRST_SHORT_YEAR_OF_1900S ? '20' : '19';

@@ -5,28 +5,30 @@ import { createAliasMap, splitWords } from './words';
 export const HEADER_ALIASES: Record<CaseField, string> = {
   date: 'casedate surgerydate datesurgery proceduredate dateprocedure operationdate dateoperation date datecase opdate ordate servicedate dateservice dateperformed dos opdatum datum fecha data startdate day',
   procedureType:
-    'proceduretype casetype type typeprocedure typecase proctype supporttype typesupport perfusiontype activitytype support modality category activity typ verfahren procedure proc',
-  role: 'role myrole caserole perfusionistrole perfusionrole primaryassist position rolle funktion rol ruolo',
+    'proceduretype casetype type typeprocedure typecase proctype supporttype typesupport perfusiontype activitytype support modality ecmotype ecmomode mode casecategory category activity typ verfahren procedure proc',
+  role: 'role myrole caserole perfusionistrole perfusionrole primaryassist primarysecondary position rolle funktion rol ruolo',
   cpbMinutes:
     'cpb bypass pump cardiopulmonarybypass oncpb onbypass onpump pumprun cpbt perfusion ecc cec ekz hlm bypasszeit hlmzeit ekzzeit',
   crossClampMinutes:
-    'crossclamp xclamp xc aorticcrossclamp aorticxclamp aorticclamp aoxclamp aoxc axc acc xct cct xcl aox clamp klemmzeit aortenklemmzeit',
+    'crossclamp xclamp xc aorticcrossclamp aorticxclamp aorticclamp aoxclamp aoxc axc acc xct cct xcl aox clamp klemmzeit aortenklemmzeit abklemmzeit ischemic ischaemic ischamiezeit',
   circArrestMinutes:
     'circulatoryarrest circarrest dhca hca tca circarrestdhca deephypothermiccirculatoryarrest kreislaufstillstand',
   lowestTempC:
     'lowesttemp lowtemp nadirtemp tempnadir templowest templow minimumtemp lowestcoretemp coldesttemp temp coretemp patienttemp tiefstetemp',
   operationName:
-    'operation surgery surgicalprocedure procedureperformed operationperformed proceduredescription operationtype surgerytype typesurgery op eingriff intervention procedures',
+    'operation surgery surgicalprocedure procedureperformed primaryprocedure operationperformed proceduredescription operationtype surgerytype typesurgery op eingriff intervention procedures',
   hospital:
     'hospital facility institution clinicalsite hospitalsite center centre site location klinik krankenhaus hopital',
   surgeon:
-    'surgeon surgeons primarysurgeon attendingsurgeon attending physician doctor chirurg operateur chirurgien',
+    'surgeon surgeons primarysurgeon attendingsurgeon attending consultantsurgeon consultant physician doctor chirurg operateur chirurgien',
   cannulationSite:
     'cannulationsite cannulationsites cannulation sitecannulation cannulationstrategy arterialcannulation arterialcannulationsite cannulasite kanulierung',
   cardioplegia:
     'cardioplegia cardioplegiatype typecardioplegia cardioplegiasolution plegia cpg kardioplegie cardioplegie',
-  isPediatric: 'pediatric paediatric pediatriccase peds paeds ped pedi adultpeds adultpediatric agegroup',
-  isObserved: 'observed observedonly observedcase observer observation',
+  isPediatric:
+    'pediatric paediatric pediatriccase peds paeds ped pedi adultpeds adultpediatric adultpaediatric adultpaeds agegroup kind',
+  isObserved:
+    'observed observedonly observedcase primaryobserved performedobserved observedperformed pumpedobserved observer observation',
   activityCredit: 'activitycredit credit abcpcredit',
   caseRef:
     'casereference caseref reference ref caseid casenumber caseno referencenumber refnumber refno lognumber',
@@ -42,7 +44,7 @@ const FILLER_WORD_PATTERN = /^(?:time|duration|total|of|in|is|name|used)$/;
 const CLOCK_HEADER_PATTERN =
   /\b(?:off|start(?:ed)?|stop(?:ped)?|end(?:ed)?|begin|applied|removed|released)\b|\bon(?: time| at)?(?: hh? mm)?$/;
 const IDENTIFIER_HEADER_PATTERNS = [
-  /\b(?:mrn|dob|d o b|birth|birthdate|birthday|ssn|nhs|medical record|initials|geburtsdatum)\b/,
+  /\b(?:mrn|dob|d o b|birth|birthdate|birthday|ssn|nhs|medical record|initials|geburtsdatum|fallnummer|patienten\w*)\b/,
   /\b(?:patient|pt|hospital|record|chart|account|encounter|mr) (?:id|identifier|number|no|ref)\b/,
   /\b(?:patient|pt)\b.*name\b/,
   /^(?:patient|pt|(?:first |last |full |given |family )?name|(?:sur|first|last|vor|nach)name)$/,
@@ -62,7 +64,7 @@ export function getHeaderKey(header: string): string {
     .replace(/temperature?/, 'temp')
     .replace(/(?:time|minutes|name)$/, '')
     .replace(/tempc$/, 'temp')
-    .replace(/^is/, '');
+    .replace(/^is(?=pa?ed|obs)/, '');
 }
 
 export function getHeaderField(header: string): CaseField | undefined {

@@ -4,7 +4,7 @@ import { listFilledCells, type Row } from './rows';
 
 const MIN_HEADER_SCORE = 2;
 
-export interface HeaderMatch {
+interface HeaderMatch {
   row: Row;
   score: number;
 }

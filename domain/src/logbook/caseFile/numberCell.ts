@@ -4,6 +4,7 @@ import type { ColumnUnit } from './types';
 const COLON_DURATION_PATTERN = /^(\d{1,4}):([0-5]\d)(?::([0-5]\d))? ?(?:h|hrs?|hours?)?$/;
 const UNIT_DURATION_PATTERN =
   /^(?:([\d.,]+) ?(?:h|hrs?|hours?|std)\.?,? ?(?:and )?)?(?:([\d.,]+) ?(?:(?:m|mins?|minute[sn]?)\.?|['′’])?)?$/;
+const RUN_SUM_PATTERN = /^\d+(?: ?\+ ?\d+){1,9}$/;
 const DAY_FRACTION_PATTERN = /^0[.,]\d{4,}$/;
 const TEMPERATURE_PATTERN = /^([+\d.,]+) ?(?:[°º˚]|deg(?:rees?)?\.?)? ?(?:c|℃|celsius|(f|℉|fahrenheit))?$/;
 const CELSIUS_PATTERN = /[c℃]/;
@@ -26,9 +27,11 @@ function parseUnitlessMinutes(text: string, unit: ColumnUnit | null): number {
 /** Parses the lowercase duration `text` into minutes, or NaN. `unit` applies if `text` names none. */
 export function parseMinutes(text: string, unit: ColumnUnit | null): number {
   if (!Number.isNaN(parseDecimal(text))) return parseUnitlessMinutes(text, unit);
+  if (unit === null && RUN_SUM_PATTERN.test(text))
+    return text.split('+').reduce((sum, minutes) => sum + Number(minutes), 0);
 
   const [, first, second, third] = COLON_DURATION_PATTERN.exec(text) ?? [];
-  if (first && !third && unit === 'minutesAndSeconds') return Number(first) + Number(second) / 60;
+  if (first && !third && unit === 'minutesAndSeconds') return Math.round(Number(first) + Number(second) / 60);
   if (first) return Number(first) * 60 + Number(second) + Number(third ?? 0) / 60;
 
   const [, hours, minutes] = UNIT_DURATION_PATTERN.exec(text) ?? [];

@@ -26,10 +26,29 @@ describe('file layout', () => {
     ['March total: 1 case,95', 'total'],
     ['April 2026,', 'title'],
     ['DATE,CPB', 'repeatedHeader'],
+    [',FALSE', 'unfilled'],
+    [',0:00', 'unfilled'],
+    [',#VALUE!', 'unfilled'],
   ])('lists %j as ignored', (line, reason) => {
     expect(parseLines(['Date,CPB', '2026-03-31,95', line]).ignoredRows).toMatchObject([
       { rowNumber: 3, reason },
     ]);
+  });
+
+  it('lists a row with only a sequence number as ignored', () => {
+    expect(parseLines(['No.,Date,CPB', '1,2026-03-31,95', '2,,0']).ignoredRows).toMatchObject([
+      { rowNumber: 3, reason: 'unfilled' },
+    ]);
+  });
+
+  it('lists a total whose label follows a sum as ignored', () => {
+    expect(parseLines(['CPB,Date', '95,2026-03-31', '95,Total']).ignoredRows).toMatchObject([
+      { reason: 'total' },
+    ]);
+  });
+
+  it('omits a placeholder in the row of units from the header', () => {
+    expect(parseLines(['Date,Case #', '-,-', '2026-03-31,7']).columns[1].header).toBe('Case #');
   });
 
   it('lists a title above the header as ignored', () => {

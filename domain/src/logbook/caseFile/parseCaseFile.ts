@@ -1,10 +1,11 @@
 import { classifyRows } from './classifyRows';
 import { mapColumns } from './columnMapping';
 import { listDateOrders, parseDateCandidates } from './dateCell';
+import { getFieldCell } from './fieldParsers';
 import { MAX_CASE_FILE_ROW_COUNT } from './fileLimits';
 import { InvalidFileError } from './invalidFileError';
 import { assertRowsSeparate } from './quoting';
-import { createRowParser, getFieldCell } from './rowParser';
+import { createRowParser } from './rowParser';
 import { readTable, type Table } from './table';
 import type { CaseFileOptions, CaseFileQuestion, CaseFileResult, DateOrder, DateOrderExample } from './types';
 

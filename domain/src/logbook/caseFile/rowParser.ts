@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
 import { createCaseFieldsSchema, type CaseFields, type CaseIssueCode } from '../caseEntry';
-import { createCellParser, type CellResult, type FileFormat } from './cellParser';
-import { parseProcedureType } from './labelCell';
-import { memoizeByCell } from './memoize';
+import type { FileFormat } from './cellParser';
+import { createFieldParsers, getFieldCell } from './fieldParsers';
 import { listFilledCells, type Row } from './rows';
 import type {
   CaseField,
@@ -13,58 +12,10 @@ import type {
   RowErrorCode,
 } from './types';
 
-const REQUIRED_FIELDS: CaseField[] = ['date', 'procedureType', 'role'];
-
-export type RowResult =
+type RowResult =
   | { status: 'valid'; fields: CaseFields }
   | { status: 'invalid'; errors: CaseFileRowError[] }
   | { status: 'pending'; questions: CaseFileQuestion['kind'][] };
-
-type FieldParser = (cells: string[]) => CellResult;
-
-export function getFieldCell(cells: string[], columns: CaseFileColumn[], field: CaseField): string {
-  return cells[columns.findIndex((column) => column.field === field)] ?? '';
-}
-
-/** Creates the parser that supplies `field` to a row without a value for it. */
-function createDefaultParser(
-  field: CaseField,
-  columns: CaseFileColumn[],
-  options: CaseFileOptions,
-): FieldParser {
-  const { defaultRole, defaultProcedureType } = options;
-  if (field === 'date') return () => ({ errorCode: 'date_missing' });
-  if (field === 'role') return () => (defaultRole ? { value: defaultRole } : { question: 'defaultRole' });
-  if (field !== 'procedureType') return () => ({});
-
-  // An operation that names a type, such as "VA ECMO" among CABGs, takes precedence over the default.
-  const parseOperation = memoizeByCell((operationName): CellResult => {
-    const type = parseProcedureType(operationName);
-    if (type && type !== 'ECMO') return { value: type };
-    if (!defaultProcedureType) return { question: 'defaultProcedureType' };
-    if (type === 'ECMO' && !defaultProcedureType.startsWith('ECMO'))
-      return { errorCode: 'ecmo_mode_missing' };
-    return { value: defaultProcedureType };
-  });
-  return (cells) => parseOperation(getFieldCell(cells, columns, 'operationName'));
-}
-
-function createFieldParser(
-  field: CaseField,
-  columns: CaseFileColumn[],
-  format: FileFormat,
-  options: CaseFileOptions,
-): FieldParser {
-  const parseDefault = createDefaultParser(field, columns, options);
-  const column = columns.find((candidate) => candidate.field === field);
-  if (!column) return parseDefault;
-  const parseCell = createCellParser(field, column, format);
-  return (cells) => {
-    const result = parseCell(cells[column.index] ?? '');
-    const isBlank = result.value === undefined && !result.errorCode && !result.question;
-    return isBlank ? parseDefault(cells) : result;
-  };
-}
 
 /** Finds a fault that may have shifted the row's cells into other columns. */
 function findStructureError(
@@ -93,21 +44,10 @@ export function createRowParser(
 ): (row: Row) => RowResult {
   const today = options.today ?? dayjs().format('YYYY-MM-DD');
   const schema = createCaseFieldsSchema(() => today);
-  const fields = new Set([...REQUIRED_FIELDS, ...columns.flatMap((column) => column.field ?? [])]);
-  const parsers = [...fields].map((field) => ({
-    field,
-    parseField: createFieldParser(field, columns, format, options),
-  }));
+  const parsers = createFieldParsers(columns, format, options);
 
   function createError({ rowNumber, cells }: Row, field: CaseField, code: RowErrorCode): CaseFileRowError {
-    const value = getFieldCell(cells, columns, field).trim();
-    const isFromOperation = field === 'procedureType' && value === '';
-    return {
-      rowNumber,
-      field,
-      value: isFromOperation ? getFieldCell(cells, columns, 'operationName') : value,
-      code,
-    };
+    return { rowNumber, field, value: getFieldCell(cells, columns, field).trim(), code };
   }
 
   return (row) => {
@@ -122,7 +62,7 @@ export function createRowParser(
     };
     const errors: CaseFileRowError[] = [];
     const questions: CaseFileQuestion['kind'][] = [];
-    for (const { field, parseField } of parsers) {
+    for (const [field, parseField] of parsers) {
       const { value, errorCode, question } = parseField(row.cells);
       if (errorCode) errors.push(createError(row, field, errorCode));
       else if (question) questions.push(question);

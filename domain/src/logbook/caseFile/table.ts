@@ -4,6 +4,7 @@ import { isUnitCell } from './headerCell';
 import { findHeader } from './headerRow';
 import { InvalidFileError } from './invalidFileError';
 import { listFilledCells, parseRows, type Row } from './rows';
+import { parseTextCell } from './textCell';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 100;
@@ -78,7 +79,7 @@ export function readTable(bytes: Uint8Array): Table {
   const hasUnitRow = listFilledCells(bodyRows[0]?.cells ?? []).every(isUnitCell);
   const unitRow = hasUnitRow ? bodyRows.shift() : undefined;
   const headers = headerRow.cells.map((cell, index) =>
-    collapseWhitespace(`${cell} ${unitRow?.cells[index] ?? ''}`),
+    collapseWhitespace(`${cell} ${parseTextCell(unitRow?.cells[index] ?? '')}`),
   );
   return { delimiter, headers, titleRows, bodyRows };
 }

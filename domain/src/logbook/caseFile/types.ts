@@ -4,6 +4,8 @@ export type CaseField = keyof CaseFields;
 export type DateOrder = 'monthFirst' | 'dayFirst' | 'yearFirst';
 export type ColumnUnit = 'hours' | 'seconds' | 'minutesAndSeconds' | 'fahrenheit';
 
+export const ECMO_TYPE_CHOICES = ['ECMO_VA', 'ECMO_VV', 'other'] as const;
+
 export interface CaseFileOptions {
   /** The latest allowed case date, as `YYYY-MM-DD`. Defaults to the local date. */
   today?: string;
@@ -12,6 +14,8 @@ export interface CaseFileOptions {
   dateOrder?: DateOrder;
   defaultProcedureType?: ProcedureType;
   defaultRole?: CaseRole;
+  /** The type of the rows that name ECMO without VA or VV. */
+  ecmoType?: (typeof ECMO_TYPE_CHOICES)[number];
 }
 
 export interface CaseFileColumn {
@@ -35,13 +39,12 @@ export interface DateOrderExample {
 /** `kind` is the name of the option that answers the question. `rowCount` rows wait for it. */
 export type CaseFileQuestion =
   | ({ kind: 'dateOrder'; rowCount: number } & DateOrderExample)
-  | { kind: 'defaultProcedureType' | 'defaultRole'; rowCount: number };
+  | { kind: 'defaultProcedureType' | 'defaultRole' | 'ecmoType'; rowCount: number };
 
 export type RowErrorCode =
   | CaseIssueCode
   | 'date_missing'
   | 'procedure_type_unknown'
-  | 'ecmo_mode_missing'
   | 'role_unknown'
   | 'credit_unknown'
   | 'flag_invalid'
@@ -61,7 +64,7 @@ export interface CaseFileRowError {
 
 export interface IgnoredRow {
   rowNumber: number;
-  reason: 'title' | 'total' | 'repeatedHeader';
+  reason: 'title' | 'total' | 'repeatedHeader' | 'unfilled';
   text: string;
 }
 

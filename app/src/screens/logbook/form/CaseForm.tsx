@@ -25,10 +25,8 @@ import { CertificationFields } from './CertificationFields';
 import { DetailFields } from './DetailFields';
 import { NumberFields } from './NumberFields';
 import { RequiredFields } from './RequiredFields';
+import { useDelayedValidation } from './useDelayedValidation';
 import { useSaveCase } from './useSaveCase';
-
-// Longer than the pause between two keys, so the "3" of a temperature of 32 shows no error.
-const ERROR_DELAY_MS = 700;
 
 export function CaseForm({ title, source }: { title: string; source: CaseFormSource }): ReactNode {
   const { t } = useTranslation();
@@ -39,9 +37,9 @@ export function CaseForm({ title, source }: { title: string; source: CaseFormSou
   const form = useForm<CaseFormValues, unknown, CaseFields>({
     defaultValues: initialValues,
     resolver: createFormResolver(schema),
-    mode: 'onChange',
-    delayError: ERROR_DELAY_MS,
+    reValidateMode: 'onSubmit',
   });
+  useDelayedValidation(form);
   const { errors, isDirty } = form.formState;
   const closeForm = useDiscardConfirmation(isDirty);
   const { saveCase, isSaving } = useSaveCase(editedCase, closeForm);

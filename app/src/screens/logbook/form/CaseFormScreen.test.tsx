@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords, saveRecords, selectRecords } from '../../../database/records';
 import { openTestPhone } from '../../../testing/testPhone';
-import { buildCase, saveCases } from '../testing/caseDatabase';
+import { buildCase, saveCases } from '../../../testing/caseDatabase';
 import { CaseFormScreen } from './CaseFormScreen';
 
 /** Opens a new case, or passes the id of the first of `cases` as the route parameter `parameterName`. */
@@ -49,6 +49,16 @@ describe('CaseFormScreen', () => {
     await screen.findByText(/Couldn’t save on this phone/);
     expect(screen.getByLabelText('Operation')).toHaveDisplayValue('Ross');
     await waitFor(() => expect(screen.getByLabelText('Save case')).toBeEnabled());
+  });
+
+  it('shows the cross-clamp error when typing continues in the next field', async () => {
+    await renderForm();
+    await typeText('CPB time', '90');
+
+    await typeText('Cross-clamp', '120');
+    await typeText('Lowest temperature', '32');
+
+    expect(await screen.findByText(/can’t be longer than CPB/)).toBeOnTheScreen();
   });
 
   it('clears the cross-clamp error when the CPB time is raised', async () => {

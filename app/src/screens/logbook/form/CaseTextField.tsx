@@ -19,9 +19,7 @@ interface CaseTextFieldProps extends Partial<TextFieldProps> {
 export function CaseTextField({ name, isErrorHidden, ...props }: CaseTextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { control, getValues, setFocus } = useFormContext<CaseFormValues>();
-  // The CPB time is the upper limit of the cross-clamp time, so a change validates both.
-  const rules = name === 'cpbMinutes' ? ({ deps: 'crossClampMinutes' } as const) : undefined;
-  const { field, fieldState } = useController({ control, name, rules });
+  const { field, fieldState } = useController({ control, name });
   const nextName = INPUT_FIELD_NAMES[INPUT_FIELD_NAMES.indexOf(name) + 1];
   const nextKeyProps: Partial<TextFieldProps> | undefined = nextName && {
     enterKeyHint: 'next',

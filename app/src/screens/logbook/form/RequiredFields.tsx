@@ -1,14 +1,13 @@
-import { CASE_ROLES } from '@primed/domain';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/DateField';
 import { Field } from '../../../components/Field';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { toLocalDate } from '../../../localization/formatters';
+import { ProcedurePicker } from '../ProcedurePicker';
+import { RolePicker } from '../RolePicker';
 import { formatFieldError, type CaseFormValues } from './caseFormValues';
-import { ProcedurePicker } from './ProcedurePicker';
 
 export function RequiredFields(): ReactNode {
   const { t } = useTranslation();
@@ -25,14 +24,11 @@ export function RequiredFields(): ReactNode {
         error={dateState.error && formatFieldError('date', dateState.error, getValues())}
         onChange={dateField.onChange}
       />
-      <ProcedurePicker value={procedureField.value} onChange={procedureField.onChange} />
+      <Field label={t('logbook.fields.procedureType')}>
+        <ProcedurePicker value={procedureField.value} onChange={procedureField.onChange} />
+      </Field>
       <Field label={t('logbook.fields.role')}>
-        <SegmentedControl
-          label={t('logbook.fields.role')}
-          options={CASE_ROLES.map((role) => ({ value: role, label: t(`logbook.roles.${role}`) }))}
-          value={roleField.value}
-          onChange={roleField.onChange}
-        />
+        <RolePicker value={roleField.value} onChange={roleField.onChange} />
       </Field>
     </Card>
   );

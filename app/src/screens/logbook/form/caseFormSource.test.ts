@@ -2,7 +2,7 @@ import { formatCaseFile } from '@primed/domain';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { formatFullDate } from '../../../localization/formatters';
 import { readCaseStats } from '../stats/caseStats';
-import { openCaseDatabase } from '../testing/caseDatabase';
+import { openCaseDatabase } from '../../../testing/caseDatabase';
 import { readCaseFormSource } from './caseFormSource';
 import { createCaseFormSchema, createFormValues } from './caseFormValues';
 

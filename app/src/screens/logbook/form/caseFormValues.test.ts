@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildCase } from '../testing/caseDatabase';
+import { buildCase } from '../../../testing/caseDatabase';
 import { createCaseFormSchema, createFormValues, formatFieldError } from './caseFormValues';
 
 const caseFormSchema = createCaseFormSchema();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildCase } from '../testing/caseDatabase';
+import { buildCase } from '../../../testing/caseDatabase';
 import { listSuggestions } from './suggestions';
 
 const RECENT_CASES = ['CABG x3', null, 'AVR', 'cabg X3', 'AVR and CABG'].map((operationName) =>

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openTestPhone } from '../../../testing/testPhone';
 import { publishSavedCase } from '../savedCaseStore';
-import { saveCases } from '../testing/caseDatabase';
+import { saveCases } from '../../../testing/caseDatabase';
 import { LogbookScreen } from './LogbookScreen';
 
 const CASES = [

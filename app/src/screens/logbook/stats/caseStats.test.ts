@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { openCaseDatabase } from '../testing/caseDatabase';
+import { openCaseDatabase } from '../../../testing/caseDatabase';
 import { readCaseStats } from './caseStats';
 
 const TODAY = '2020-04-30';

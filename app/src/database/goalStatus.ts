@@ -4,9 +4,9 @@ import {
   type CertificationPeriod,
   type CertificationProgress,
 } from '@primed/domain';
-import type { DateRange } from './cases';
+import { listCasesInRange } from './cases';
 import type { Reader } from './localDatabase';
-import { selectRecords, type LocalRecord } from './records';
+import type { LocalRecord } from './records';
 
 /** The progress toward `goal` in one period, with all cases of that period. */
 export interface GoalStatus {
@@ -14,19 +14,6 @@ export interface GoalStatus {
   period: CertificationPeriod | null;
   progress: CertificationProgress;
   cases: LocalRecord<'case'>[];
-}
-
-/** Lists the cases within `range`, oldest first. Without `range`, lists every case. */
-export function listCasesInRange(reader: Reader, range?: DateRange | null): Promise<LocalRecord<'case'>[]> {
-  return selectRecords(reader, 'case', 'WHERE date BETWEEN ? AND ? ORDER BY date, created_at', [
-    range?.startDate ?? '0000-01-01',
-    range?.endDate ?? '9999-12-31',
-  ]);
-}
-
-export async function findEarliestCaseDate(reader: Reader): Promise<string | null> {
-  const [row] = await reader.selectRows<{ date: string | null }>('SELECT min(date) AS date FROM cases');
-  return row?.date ?? null;
 }
 
 export async function getGoalStatus(

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createCaseFieldsSchema } from '@primed/domain';
-import { openLocalDatabase } from '../../../database/localDatabase';
-import { saveRecords } from '../../../database/records';
-import { openNodeConnection } from '../../../testing/nodeStorage';
+import { openLocalDatabase } from '../database/localDatabase';
+import { saveRecords } from '../database/records';
+import { openNodeConnection } from './nodeStorage';
 
 const DEFAULT_DATE = '2020-03-10';
 const DEFAULT_FIELDS = createCaseFieldsSchema(() => DEFAULT_DATE).parse({

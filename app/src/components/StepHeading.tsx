@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { SPACING } from '../../constants/layout';
+import { Text } from './Text';
+import { SPACING } from '../constants/layout';
 
 /** The question or instruction at the top of a guided step. */
 export function StepHeading({ title, hint }: { title: string; hint: string }): ReactNode {
