@@ -8,7 +8,7 @@ import {
   waitForPdfPage,
 } from '../support/fileSteps';
 import { test } from '../support/fixtures';
-import { openTab, setAirplaneMode, tapButton } from '../support/gestures';
+import { chooseFromSheet, openTab, setAirplaneMode, tapButton } from '../support/gestures';
 import { createCameraPhoto } from '../support/samplePhotos';
 
 const QUESTION = 'What should I check on this oxygenator?';
@@ -36,6 +36,20 @@ test('attaching photos', async ({ page, backend, launchApp }) => {
   await attachLibraryFiles(page, [photo, photo, photo, photo]);
   await page.getByText('You can attach up to 3 photos.').waitFor();
   await captureScreen(page, 'photos-limit');
+});
+
+test('denied camera', async ({ page, backend, launchApp }) => {
+  await launchApp(await backend.createAccount());
+  // The picker's web build always grants the permission, so its camera input fails as Android's launch does.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+  await tapButton(page, 'Attach photos');
+  await chooseFromSheet(page, 'Take a photo');
+  await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+  await captureScreen(page, 'photos-camera-denied');
 });
 
 test('photos in a question', async ({ page, secondPhone, backend, launchApp }) => {

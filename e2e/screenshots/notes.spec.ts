@@ -44,7 +44,7 @@ test('notes list and folders', async ({ page, backend, launchApp }) => {
   await captureScreen(page, 'notes-swipe');
   await tapButton(page, 'Move');
   await captureScreen(page, 'notes-move');
-  await chooseFromSheet(page, 'All notes');
+  await chooseFromSheet(page, 'No folder');
   await page.getByRole('searchbox').fill('cardiopleg');
   await page.getByText('Cardioplegia solutions').waitFor();
   await captureScreen(page, 'notes-search');
@@ -88,6 +88,20 @@ test('note editor', async ({ page, backend, launchApp }) => {
   await tapButton(page, 'Back');
   await page.getByText('Leave without saving?').waitFor();
   await captureScreen(page, 'notes-editor-discard');
+});
+
+test('editor that does not load', async ({ page, backend, launchApp }) => {
+  await page.clock.install();
+  await page.addInitScript(() =>
+    addEventListener('message', (event) => {
+      if (String(event.data).includes('note-ready')) event.stopImmediatePropagation();
+    }),
+  );
+  await openNotesTab({ page, backend, launchApp }, seedNotes);
+  await openNote(page, /^Surgeon preferences/);
+  await page.clock.fastForward(15_000);
+  await page.getByText('Couldn’t open the editor').waitFor();
+  await captureScreen(page, 'notes-editor-load-failed');
 });
 
 test('first note and document', async ({ page, backend, launchApp }) => {

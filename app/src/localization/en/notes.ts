@@ -1,6 +1,6 @@
 export const notes = {
   title: 'Notes',
-  root: 'All notes',
+  root: 'No folder',
   untitled: 'Untitled note',
   search: 'Search notes',
   savedToNotes: 'Saved to notes',
@@ -26,7 +26,9 @@ export const notes = {
   move: {
     label: 'Move',
     title: 'Move to',
+    rootHint: 'The top level of Notes',
     done: 'Moved to {{name}}',
+    doneAtRoot: 'Moved to the top level of Notes',
     depthHint: 'Folders can be nested three levels deep.',
   },
   rename: { note: 'Rename note', document: 'Rename document', fieldLabel: 'Title' },

@@ -1,11 +1,13 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { FormLayout } from '../../components/FormLayout';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { SPACING } from '../../constants/layout';
 
 interface PdfPasswordFormProps {
   wasPasswordIncorrect: boolean;
@@ -22,10 +24,15 @@ export function PdfPasswordForm({ wasPasswordIncorrect, onSubmit }: PdfPasswordF
 
   return (
     <FormLayout footer={<Button label={t('unlock')} isDisabled={!password} onPress={submitPassword} />}>
-      <View>
-        <EmptyState icon={LockKeyhole} title={t('title')} hint={t('hint')} />
+      <View style={styles.heading}>
+        <IconTile icon={LockKeyhole} />
+        <Text role="heading" variant="title" style={styles.title}>
+          {t('title')}
+        </Text>
       </View>
+      <Text color="textSecondary">{t('hint')}</Text>
       <TextField
+        autoFocus
         secureTextEntry
         label={t('password')}
         error={wasPasswordIncorrect && !password ? t('wrongPassword') : undefined}
@@ -40,3 +47,8 @@ export function PdfPasswordForm({ wasPasswordIncorrect, onSubmit }: PdfPasswordF
     </FormLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+});

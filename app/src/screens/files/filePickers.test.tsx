@@ -38,7 +38,7 @@ function QuestionScreen({ route }) {
 }
 
 function DocumentScreen() {
-  const { actions } = useDocumentPicker({ onPick });
+  const { actions } = useDocumentPicker({ recoveryKey: 'notes/', onPick });
   return <Button label="Attach" onPress={() => showActionSheet({ title: 'Add', actions })} />;
 }
 
@@ -67,14 +67,14 @@ async function pickFromLibrary(photoCount, screenParams?) {
   return { assets: result.assets, urls: await waitForPick() };
 }
 
-/** Opens the camera from `Screen`, then starts the app again with the photo as the pending result. */
-async function restartDuringCamera(Screen) {
+/** Opens the camera from `Screen`, then starts the app on `NextScreen` with the photo as the pending result. */
+async function restartDuringCamera(Screen, NextScreen = Screen) {
   ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
   await phone.renderScreen(Screen);
   await chooseSource('Take a photo');
   screen.unmount();
   ImagePicker.getPendingResultAsync.mockResolvedValue(await createPickerResult(1));
-  await phone.renderScreen(QuestionScreen);
+  await phone.renderScreen(NextScreen);
 }
 
 beforeEach(async () => {
@@ -142,13 +142,19 @@ describe('usePhotoPicker', () => {
   });
 
   it('does not read a pending photo that was taken for a document', async () => {
-    await restartDuringCamera(DocumentScreen);
+    await restartDuringCamera(DocumentScreen, QuestionScreen);
 
     expect(ImagePicker.getPendingResultAsync).not.toHaveBeenCalled();
   });
 });
 
 describe('useDocumentPicker', () => {
+  it('delivers the pending photo after a restart', async () => {
+    await restartDuringCamera(DocumentScreen);
+
+    expect(await waitForPick()).toMatchObject({ mimeType: 'image/jpeg' });
+  });
+
   it('delivers a HEIC file from the document picker as a JPEG', async () => {
     getDocumentAsync.mockResolvedValue(await createPickerResult(1));
     await phone.renderScreen(DocumentScreen);

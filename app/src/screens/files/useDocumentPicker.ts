@@ -9,6 +9,12 @@ import { useFileImport } from './useFileImport';
 
 export type { ImportedFile };
 
+interface DocumentPickerOptions {
+  /** Identifies the destination of the file. Without it, a photo that an Android restart interrupted is dropped. */
+  recoveryKey?: string;
+  onPick(file: ImportedFile): void;
+}
+
 export interface DocumentPicker {
   /** File, library and camera, for `showActionSheet`. */
   actions: Action[];
@@ -21,11 +27,12 @@ export interface DocumentPicker {
  * Picks one PDF or image and passes `{ url, mimeType, sizeBytes, fileName }` to `onPick`. The file is stored on
  * the phone, and is not yet uploaded. Failures are shown in a toast.
  */
-export function useDocumentPicker({ onPick }: { onPick(file: ImportedFile): void }): DocumentPicker {
+export function useDocumentPicker({ recoveryKey, onPick }: DocumentPickerOptions): DocumentPicker {
   const { t } = useTranslation();
   const { requester, importSelection, cameraAction, isProcessing, banner } = useFileImport({
     purpose: 'document',
     maxFileCount: 1,
+    recoveryKey,
     onImport: (files) => files.forEach((file) => onPick(file)),
   });
   const actions = [

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Camera from 'lucide-react-native/icons/camera';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { showErrorToast, showToast } from '../../components/toasts';
@@ -15,13 +15,15 @@ import {
   type PickedFile,
 } from '../../services/photos/importFiles';
 import type { ImportPurpose } from '../../services/photos/importRules';
-import { takePhoto } from '../../services/photos/systemPickers';
+import { recoverPendingPhotos, takePhoto } from '../../services/photos/systemPickers';
 import { useAccount } from '../../store/AuthContext';
 import type { Action } from '../../store/overlayStore';
 
 interface FileImportOptions {
   purpose: ImportPurpose;
   maxFileCount: number;
+  /** Photos that an Android restart interrupted are imported on the next mount with the same key. */
+  recoveryKey?: string;
   /** Not called if no file was stored. */
   onImport(files: ImportedFile[]): void;
   onLimitExceeded?(): void;
@@ -41,6 +43,7 @@ interface FileImport {
 export function useFileImport({
   purpose,
   maxFileCount,
+  recoveryKey,
   onImport,
   onLimitExceeded,
 }: FileImportOptions): FileImport {
@@ -48,7 +51,7 @@ export function useFileImport({
   const { fileSystem, openSettings } = useDevice();
   const { files, userId } = useAccount();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const requester = `${userId}:${purpose}`;
+  const requester = `${userId}:${recoveryKey ?? ''}`;
   const context = { purpose, files, fileSystem, encodeImage, createId: randomUUID };
 
   const mutation = useMutation({
@@ -71,6 +74,11 @@ export function useFileImport({
       if (pickedFiles.length > 0) mutation.mutate(pickedFiles);
     }, showErrorToast);
   }
+
+  const importPendingPhotos = useEffectEvent(() => {
+    if (recoveryKey) importSelection(recoverPendingPhotos(requester));
+  });
+  useEffect(() => importPendingPhotos(), []);
 
   async function openCamera(): Promise<PickedFile[]> {
     const result = await takePhoto(requester);

@@ -1,9 +1,9 @@
 import { MAX_IMAGE_COUNT } from '@primed/domain';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toasts';
-import { pickLibraryPhotos, recoverPendingPhotos } from '../../services/photos/systemPickers';
+import { pickLibraryPhotos } from '../../services/photos/systemPickers';
 import { showActionSheet } from '../../store/overlayStore';
 import { useFileImport } from './useFileImport';
 
@@ -27,13 +27,11 @@ export function usePhotoPicker({ remainingCount, onPick }: PhotoPickerOptions): 
   const { t } = useTranslation();
   const { requester, importSelection, cameraAction, isProcessing, banner } = useFileImport({
     purpose: 'question',
+    recoveryKey: 'question',
     maxFileCount: remainingCount,
     onImport: (files) => onPick(files.map((file) => file.url)),
     onLimitExceeded: showLimitMessage,
   });
-
-  const importPendingPhotos = useEffectEvent(() => importSelection(recoverPendingPhotos(requester)));
-  useEffect(() => importPendingPhotos(), []);
 
   function showLimitMessage(): void {
     showToast(t('files.photoLimit', { count: MAX_IMAGE_COUNT }), 'info');

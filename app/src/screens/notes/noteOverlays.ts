@@ -4,7 +4,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { showToast } from '../../components/toasts';
 import { t } from '../../localization/i18n';
 import { confirmAction, showActionSheet, type Action } from '../../store/overlayStore';
-import { formatFolderName, formatFolderPath, formatNoteTitle } from './noteLabels';
+import { formatFolderPath, formatNoteTitle } from './noteLabels';
 
 interface FolderPickerOptions {
   tree: FolderTree;
@@ -28,7 +28,7 @@ export function showFolderPicker({
     return {
       icon: node ? Folder : NotebookPen,
       label: node?.name ?? t('notes.root'),
-      description: node && formatFolderPath(tree, node.parentId),
+      description: node ? formatFolderPath(tree, node.parentId) : t('notes.move.rootHint'),
       isSelected,
       onPress() {
         if (!isSelected) onSelect(node?.id ?? null);
@@ -43,7 +43,8 @@ export function showFolderPicker({
 }
 
 export function showMovedToast(tree: FolderTree, folderId: string | null): void {
-  showToast(t('notes.move.done', { name: formatFolderName(tree, folderId) }));
+  const folder = findFolder(tree, folderId);
+  showToast(folder ? t('notes.move.done', { name: folder.name }) : t('notes.move.doneAtRoot'));
 }
 
 export function confirmNoteDeletion(note: Pick<NoteData, 'kind' | 'title'>): Promise<boolean> {

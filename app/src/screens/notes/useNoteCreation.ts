@@ -11,7 +11,7 @@ import { useDocumentPicker, type DocumentPicker, type ImportedFile } from '../fi
 
 const FILE_EXTENSION_PATTERN = /\.\w+$/;
 
-export interface NoteCreation {
+interface NoteCreation {
   openNewNote(): void;
   showCreationSheet(): void;
   documentPicker: DocumentPicker;
@@ -22,8 +22,8 @@ export function useNoteCreation(folder: FolderNode | undefined): NoteCreation {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const creation = useLocalMutation(saveNote);
-  const documentPicker = useDocumentPicker({ onPick: saveDocument });
   const folderId = folder?.id ?? null;
+  const documentPicker = useDocumentPicker({ recoveryKey: `notes/${folderId ?? ''}`, onPick: saveDocument });
 
   function saveDocument({ url, mimeType, sizeBytes, fileName }: ImportedFile): void {
     const title = fileName.replace(FILE_EXTENSION_PATTERN, '');

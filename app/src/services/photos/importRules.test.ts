@@ -48,4 +48,8 @@ describe('getResizeTarget', () => {
   ])('for %i×%i returns %j', (width, height, expected) => {
     expect(getResizeTarget({ width, height }, 1600)).toEqual(expected);
   });
+
+  it('limits the pixel count of an image without a side limit', () => {
+    expect(getResizeTarget({ width: 4000, height: 16_000 }, Infinity)).toEqual({ height: 8000 });
+  });
 });

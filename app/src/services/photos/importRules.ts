@@ -7,6 +7,9 @@ export const HEADER_LENGTH = 64;
 // About 290 dpi for a photographed letter page, so that small print stays legible.
 const MAX_DOCUMENT_SIDE_PIXELS = 3200;
 
+// The viewer decodes at full size, and Android crashes on drawing a bitmap of more than 100 MB.
+const MAX_PIXEL_COUNT = 16_000_000;
+
 // The library lacks "ftypheix", the signature of a 10-bit HEIC photo.
 register('heif', ['0x66', '0x74', '0x79', '0x70', '0x68', '0x65', '0x69', '0x78'], { mime: 'image/heif' }, 4);
 
@@ -41,11 +44,16 @@ export function selectConversion(header: Uint8Array, purpose: ImportPurpose): Co
     .find(Boolean);
 }
 
-/** Returns the new length of the longer side, or null if the image already fits `maxSidePixels`. */
+/** Returns the new length of the longer side, or null if the image fits `maxSidePixels` and MAX_PIXEL_COUNT. */
 export function getResizeTarget(
   { width, height }: { width: number; height: number },
   maxSidePixels: number,
 ): { width: number } | { height: number } | null {
-  if (Math.max(width, height) <= maxSidePixels) return null;
-  return width >= height ? { width: maxSidePixels } : { height: maxSidePixels };
+  const longerSide = Math.max(width, height);
+  const maxLongerSide = Math.min(
+    maxSidePixels,
+    Math.floor(longerSide * Math.sqrt(MAX_PIXEL_COUNT / (width * height))),
+  );
+  if (longerSide <= maxLongerSide) return null;
+  return width >= height ? { width: maxLongerSide } : { height: maxLongerSide };
 }

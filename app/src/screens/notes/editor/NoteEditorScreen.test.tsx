@@ -48,7 +48,7 @@ async function openEditor() {
   const noteId = randomUUID();
   await database.runTransaction((transaction) => saveNote(transaction, { id: noteId, html: '<p>ACT</p>' }));
   const { navigation } = await renderScreen(NoteEditorScreen, { noteId });
-  await screen.findByText('All notes');
+  await screen.findByText('No folder');
   await postFromPage('note-ready');
   return { database, navigation, findNote: () => findRecord(database, 'note', noteId) };
 }

@@ -1,4 +1,4 @@
-import { convertHtmlToText, type FolderTree } from '@primed/domain';
+import { convertHtmlToSharedText, type FolderTree } from '@primed/domain';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Folder from 'lucide-react-native/icons/folder';
@@ -54,7 +54,7 @@ export function NoteActionsButton({ session, onOpen }: NoteMenuProps): ReactNode
 
   function shareNote(): Promise<void> {
     const { title, html } = session.store.getState().draft;
-    return sharing.shareText(`${title}\n\n${convertHtmlToText(html ?? '')}`.trim());
+    return sharing.shareText(`${title}\n\n${convertHtmlToSharedText(html ?? '')}`.trim());
   }
 
   async function deleteAfterConfirmation(): Promise<void> {
