@@ -16,11 +16,15 @@ import { showErrorToast } from '../../components/toasts';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SHORT_SCREEN_HEIGHT, SIZE, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
+import { MAX_FONT_SCALE } from '../../constants/typography';
 import { playSelectionHaptic } from '../../services/haptics';
 import { useChatService } from '../../store/ChatProvider';
 import { useIsOnline } from '../../store/connectivityStore';
 import { ChatScrollView } from './ChatScrollView';
 import type { ChatSourceState } from './useChatSource';
+
+/** At the default font size. Larger text puts each suggestion on its own row. */
+const MIN_SUGGESTION_WIDTH = 135;
 
 const TOPIC_SUGGESTIONS = [
   { name: 'act', icon: Droplet },
@@ -40,7 +44,8 @@ export function EmptyChat({ source: { item, selection } }: { source: ChatSourceS
   const styles = useStyles();
   const { sendText } = useChatService();
   const isOnline = useIsOnline();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height < SHORT_SCREEN_HEIGHT;
 
   function askQuestion(question: string): void {
     playSelectionHaptic();
@@ -75,7 +80,10 @@ export function EmptyChat({ source: { item, selection } }: { source: ChatSourceS
           <Touchable
             key={name}
             disabled={!isOnline}
-            style={styles.suggestion}
+            style={[
+              styles.suggestion,
+              { minWidth: MIN_SUGGESTION_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+            ]}
             onPress={() => askQuestion(t(`ask.suggestions.${name}.question`, { title: item?.title ?? '' }))}
           >
             <Icon icon={icon} size={15} color="accent" />

@@ -38,8 +38,8 @@ export function QuestionInput({
 
   function getPlaceholder(): string {
     if (hasPhotos) return t('ask.composer.photoPlaceholder');
-    if (isFollowUp) return t('ask.composer.followUpPlaceholder');
-    return t(isNarrow ? 'ask.composer.shortPlaceholder' : 'ask.composer.placeholder');
+    if (isNarrow) return t('ask.composer.shortPlaceholder');
+    return t(isFollowUp ? 'ask.composer.followUpPlaceholder' : 'ask.composer.placeholder');
   }
 
   // An invisible copy of the text sets the height, so that dictating and clearing resize the field as typing does.
