@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PUSH_RECORD_COUNT } from '@primed/domain';
 import { DAY_MS } from '@primed/server/clock';
-import { MAX_PAGE_RECORD_COUNT } from '@primed/server/sync/pullRecords';
 import { PDF_BYTES } from '@primed/server/testing/fixtures';
 import { setUpTestServer } from '@primed/server/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
@@ -9,12 +8,7 @@ import { deleteChat } from '../database/chats';
 import { listRejectedChanges } from '../database/pendingRecords';
 import { saveRecords } from '../database/records';
 import { buildData } from '../testing/recordData';
-import {
-  interceptNextResponse,
-  openDevices,
-  syncInOrder,
-  syncWithLostResponse,
-} from '../testing/syncScenario';
+import { interceptNextResponse, openDevices, syncInOrder } from '../testing/syncScenario';
 import { recordSync } from './recordSync';
 
 const testServer = await setUpTestServer();
@@ -123,7 +117,7 @@ describe('rule 5: paging', () => {
 
   it('reports the progress of a paged pull', async () => {
     const [first, second] = await openTwoDevices();
-    await saveManyRecords(first, 'folder', 2 * MAX_PAGE_RECORD_COUNT);
+    await saveManyRecords(first, 'folder', 2000);
     await first.runSync();
     const fractions = [];
 

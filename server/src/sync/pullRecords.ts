@@ -4,7 +4,9 @@ import type { Database } from '../database/tables';
 import { RECORD_COLUMNS } from './recordRows';
 
 // A device commits once per page, and each commit rewrites most pages of its indexes on random ids.
-export const MAX_PAGE_RECORD_COUNT = 2500;
+const MAX_PAGE_RECORD_COUNT = 4000;
+// Smaller, so that a new phone soon has records and progress to show.
+const FIRST_PAGE_RECORD_COUNT = 1000;
 const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
 type Page = Pick<SyncResponse, 'records' | 'cursor' | 'hasMore' | 'latestRevision'>;
@@ -24,13 +26,14 @@ export async function pullRecords(database: Database, userId: string, cursor: nu
   const firstRevision = sql`(
     SELECT revision FROM records WHERE user_id = ${userId} AND revision > ${cursor} ORDER BY revision LIMIT 1
   )`;
+  const maxRecordCount = cursor === 0 ? FIRST_PAGE_RECORD_COUNT : MAX_PAGE_RECORD_COUNT;
   const candidates = database
     .selectFrom('records')
     .selectAll()
     .select(sql<number>`sum(size_bytes) OVER (ORDER BY revision) - size_bytes`.as('precedingBytes'))
     .where('userId', '=', userId)
     .where('revision', '>', cursor)
-    .where('revision', '<', sql<number>`${firstRevision} + ${MAX_PAGE_RECORD_COUNT}`);
+    .where('revision', '<', sql<number>`${firstRevision} + ${maxRecordCount}`);
   const records = await database
     .selectFrom(candidates.as('candidates'))
     .select(RECORD_COLUMNS)
