@@ -45,6 +45,6 @@ export async function listItemAutosaves(reader: Reader, teamId: string): Promise
   return rows.map((row) => JSON.parse(row.data));
 }
 
-function getAutosaveId({ teamId, kind, itemId }: EditTarget): string {
+export function getAutosaveId({ teamId, kind, itemId }: EditTarget): string {
   return itemId ?? `${teamId}:${kind}`;
 }

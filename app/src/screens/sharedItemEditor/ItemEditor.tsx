@@ -15,7 +15,12 @@ import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/FormLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showToast } from '../../components/toasts';
-import type { BaseVersion, EditTarget, ItemAutosave } from '../../database/itemAutosaves';
+import {
+  getAutosaveId,
+  type BaseVersion,
+  type EditTarget,
+  type ItemAutosave,
+} from '../../database/itemAutosaves';
 import type { LocalItem } from '../../database/sharedItemsView';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
 import { createFormResolver } from '../../services/formResolver';
@@ -68,6 +73,7 @@ export function ItemEditor({ target, localItem, autosave }: ItemEditorProps): Re
   });
   const save = useLocalMutation(saveItemForm);
   const picker = useDocumentPicker({
+    recoveryKey: getAutosaveId(target),
     onPick: (file) => form.setValue('attachment', convertToAttachment(file)),
   });
   const serverItem = localItem?.serverItem;
