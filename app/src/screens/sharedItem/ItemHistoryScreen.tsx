@@ -76,7 +76,7 @@ function VersionRow({ summary, isCurrent, onPress }: VersionRowProps): ReactNode
         author: formatAuthor(updatedByName),
         time: formatDateAndTime(updatedAt),
       })}
-      subtitleLineCount={3}
+      subtitleLineCount={4}
       trailing={isCurrent ? <Badge tone="accent" label={t('sharedItem.history.current')} /> : undefined}
       onPress={onPress}
     />

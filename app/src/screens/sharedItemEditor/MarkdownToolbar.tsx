@@ -88,15 +88,15 @@ export function MarkdownToolbar({ control, name, formatting, saveProps }: Markdo
           label={t('notes.link.add')}
           onPress={promptLink}
         />
-        <Button {...saveProps} isCompact variant="text" style={styles.save} />
       </ScrollView>
+      <Button {...saveProps} isCompact variant="text" style={styles.save} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Extends into the footer's padding, so that seven touch targets fit in 320 points.
-  toolbar: { marginHorizontal: -10, marginVertical: -SPACING.sm },
+  toolbar: { flexDirection: 'row', marginHorizontal: -10, marginVertical: -SPACING.sm },
   buttons: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-around' },
   save: { minWidth: SIZE.touchTarget, paddingHorizontal: 0 },
 });

@@ -62,13 +62,7 @@ export function InviteSheet({
       <View style={styles.codeCard}>
         {invite ? (
           <>
-            <Text
-              variant="screenTitle"
-              color="accent"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.code}
-            >
+            <Text variant="screenTitle" color="accent" isCentered style={styles.code}>
               {code}
             </Text>
             <Text variant="caption" color="textSecondary" isCentered>

@@ -38,7 +38,7 @@ export function ItemRow({ team, item, searchText }: ItemRowProps): ReactNode {
   );
   return (
     <ListRow
-      icon={ITEM_KIND_ICONS[item.kind]}
+      icon={isNarrow ? undefined : ITEM_KIND_ICONS[item.kind]}
       title={item.title}
       subtitle={
         searchText

@@ -27,7 +27,7 @@ export function TeamCard({ team, onPress }: { team: CachedTeam; onPress(): void 
         titleVariant="title"
         subtitle={details}
         subtitleLineCount={2}
-        leading={<InitialsTile name={team.name} size={48} />}
+        leading={!isNarrow && <InitialsTile name={team.name} size={48} />}
         trailing={
           <View style={styles.trailing}>
             <View style={styles.badges}>
