@@ -23,16 +23,26 @@ async function attachImage(team, item) {
 }
 
 describe('refreshing a team', () => {
-  it('caches the team, its members and its items', async () => {
-    const { team, item, device } = await setUpTeam(testServer);
+  it('caches the team', async () => {
+    const { team, device } = await setUpTeam(testServer);
 
     expect(await listTeams(device.database)).toMatchObject([
       { id: team.id, role: 'member', refreshedAt: expect.any(Number) },
     ]);
+  });
+
+  it('caches the members', async () => {
+    const { team, device } = await setUpTeam(testServer);
+
     expect(await listTeamMembers(device.database, team.id)).toMatchObject([
       { role: 'admin' },
       { role: 'member' },
     ]);
+  });
+
+  it('caches the items', async () => {
+    const { item, device } = await setUpTeam(testServer);
+
     expect((await device.findItem(item)).item).toEqual(item);
   });
 

@@ -33,6 +33,7 @@ const EXPECTED_STATUS_CODES = {
   'POST /teams/{id}/items/{itemId}/versions/{version}/restore': [401, 404, 404, 403, 200],
   'POST /media': [401, 201, 201, 201, 201],
   'GET /media/{id}': [401, 404, 404, 200, 200],
+  'GET /media/{id}/metadata': [401, 404, 404, 200, 200],
 };
 const ROUTES = Object.keys(EXPECTED_STATUS_CODES);
 
@@ -59,9 +60,10 @@ const CALLER_FACTORIES = {
 
 function callRoute(caller, route, resources) {
   if (route === 'POST /media') return caller.uploadFile(JPEG_BYTES);
-  if (route === 'GET /media/{id}') return caller.sendRequest('GET', resources.fileUrl);
   const [method, pathTemplate] = route.split(' ');
-  const path = pathTemplate.replace(/\{(\w+)\}/g, (_match, name) => resources[name]);
+  const path = pathTemplate
+    .replace('/media/{id}', resources.fileUrl)
+    .replace(/\{(\w+)\}/g, (_match, name) => resources[name]);
   // Unknown fields are ignored, so this body is valid for every route.
   const body = buildItem({ name: 'Northside ECMO', role: 'member', code: resources.code });
   return caller.sendRequest(method, path, ['GET', 'DELETE'].includes(method) ? undefined : body);
