@@ -3,7 +3,6 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   '@shopify/flash-list',
   '@10play',
   'marked',

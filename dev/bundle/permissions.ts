@@ -15,6 +15,7 @@ const EXPECTED_IOS_KEYS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'NSSpeechRecognitionUsageDescription',
 ];

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { closeOverlays, useOverlayStore } from '../store/overlayStore';
 import { ActionSheet } from './ActionSheet';
 import { ConfirmationDialog, PromptDialog } from './Dialog';
@@ -12,7 +12,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => closeOverlays, []);
   return (
     <>
-      <BottomSheetModalProvider>
+      <Portal.Host>
         <Layer style={styles.content}>{children}</Layer>
         {actionSheet && (
           <ActionSheet
@@ -22,7 +22,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
             actions={actionSheet.actions}
           />
         )}
-      </BottomSheetModalProvider>
+      </Portal.Host>
       {dialog?.kind === 'confirmation' && <ConfirmationDialog key={dialog.key} options={dialog} />}
       {dialog?.kind === 'prompt' && <PromptDialog key={dialog.key} options={dialog} />}
     </>

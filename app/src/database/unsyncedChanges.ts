@@ -1,5 +1,5 @@
 import { countPendingItemEdits, listRejectedItemEdits, type RejectedItemEdit } from './itemEdits';
-import type { Reader } from './localDatabase';
+import { countRows, type Reader } from './localDatabase';
 import { countPendingRecords, listRejectedChanges, type RejectedChange } from './pendingRecords';
 import { countPendingProfileUpdates } from './profile';
 
@@ -19,4 +19,10 @@ export async function getUnsyncedChanges(reader: Reader): Promise<UnsyncedChange
       (await countPendingProfileUpdates(reader)),
     rejectedChanges: [...(await listRejectedChanges(reader)), ...(await listRejectedItemEdits(reader))],
   };
+}
+
+/** Counts what deleting this phone's database would lose: unsynced changes, and team items still being edited. */
+export async function countLocalOnlyChanges(reader: Reader): Promise<number> {
+  const { pendingCount, rejectedChanges } = await getUnsyncedChanges(reader);
+  return pendingCount + rejectedChanges.length + (await countRows(reader, 'item_autosaves'));
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Page, Reader } from '../database/localDatabase';
 import { useAccount } from '../store/AuthContext';
@@ -23,6 +24,7 @@ export function usePagedLocalQuery<Row>({
   readPage,
 }: PagedLocalQueryOptions<Row>): PagedLocalQuery<Row> {
   const { database } = useAccount();
+  const navigation = useNavigation();
   const query = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => readPage(database, { limit: PAGE_SIZE, offset: pageParam }),
@@ -38,7 +40,8 @@ export function usePagedLocalQuery<Row>({
   return {
     query,
     loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      // A covered list can measure no height, and then reports its end after every page.
+      if (navigation.isFocused() && query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { getUnsyncedChanges } from '../../database/unsyncedChanges';
+import { countLocalOnlyChanges } from '../../database/unsyncedChanges';
 import { t } from '../../localization/i18n';
 import type { Account } from '../../services/account';
 import { useAccount, useAuth } from '../../store/AuthContext';
@@ -13,8 +13,8 @@ export function useSignOut(): { requestSignOut(): void; isSigningOut: boolean } 
   const signOut = useMutation({ mutationFn: useAuth().signOut });
   const finalSync = useMutation({
     async mutationFn() {
-      if ((await countUnsyncedChanges(account)) > 0) await syncWithTimeout(account);
-      return countUnsyncedChanges(account);
+      if ((await countLocalOnlyChanges(account.database)) > 0) await syncWithTimeout(account);
+      return countLocalOnlyChanges(account.database);
     },
   });
 
@@ -26,11 +26,6 @@ export function useSignOut(): { requestSignOut(): void; isSigningOut: boolean } 
     requestSignOut: () => finalSync.mutate(undefined, { onSuccess: handleSynced }),
     isSigningOut: finalSync.isPending || signOut.isPending,
   };
-}
-
-async function countUnsyncedChanges({ database }: Account): Promise<number> {
-  const { pendingCount, rejectedChanges } = await getUnsyncedChanges(database);
-  return pendingCount + rejectedChanges.length;
 }
 
 function syncWithTimeout({ sync }: Account): Promise<void> {

@@ -1,12 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { deleteItemAutosave, writeItemAutosave, type ItemAutosave } from '../../database/itemAutosaves';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useLocalMutation } from '../../hooks/useLocalMutation';
 import type { ItemForm } from '../../services/sharedItems/itemForm';
 import { useAccount } from '../../store/AuthContext';
-import { confirmAction } from '../../store/overlayStore';
 
 interface AutosaveOptions extends Omit<ItemAutosave, 'form'> {
   /** True if the form's default values are from an autosave, and so are unsaved themselves. */
@@ -27,13 +25,11 @@ export function useAutosave(
   form: UseFormReturn<ItemForm>,
   { target, baseVersion, isRestored }: AutosaveOptions,
 ): Autosave {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { database } = useAccount();
   const discard = useLocalMutation(deleteItemAutosave);
   const [initialJson] = useState(() => JSON.stringify(form.getValues()));
   const [hasUnsavedEdits, setHasUnsavedEdits] = useState(isRestored);
-  const isSavedRef = useRef(false);
+  const closeEditor = useDiscardConfirmation(hasUnsavedEdits, () => discard.mutate(target));
 
   const handleChange = useEffectEvent((values: ItemForm) => {
     const isUnsaved = isRestored || JSON.stringify(values) !== initialJson;
@@ -49,24 +45,5 @@ export function useAutosave(
   });
   useEffect(() => form.watch(() => handleChange(form.getValues())).unsubscribe, [form]);
 
-  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const closeScreen = (): void => navigation.dispatch(data.action);
-    if (isSavedRef.current) return closeScreen();
-    const isConfirmed = await confirmAction({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discard.mutate(target, { onSettled: closeScreen });
-  });
-
-  return {
-    hasUnsavedEdits,
-    closeEditor() {
-      isSavedRef.current = true;
-      navigation.goBack();
-    },
-  };
+  return { hasUnsavedEdits, closeEditor };
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -38,7 +38,6 @@ interface CaseListProps {
 export function CaseList({ records, procedureCounts, filterState, onEndReached }: CaseListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const listRef = useRef<VirtualListRef<CaseRecord>>(null);
   const listActions = useCaseActions({
     onDuplicate: (duplicatedCaseId) => navigation.navigate('CaseForm', { duplicatedCaseId }),
@@ -89,8 +88,7 @@ export function CaseList({ records, procedureCounts, filterState, onEndReached }
           </EmptyState>
         }
         onEndReachedThreshold={2}
-        // The rows of a hidden screen have no height, so its list always reports that the end is reached.
-        onEndReached={isFocused ? onEndReached : undefined}
+        onEndReached={onEndReached}
       />
       <FloatingButton label={t('logbook.list.logCase')} onPress={() => navigation.navigate('CaseForm')} />
     </>
