@@ -27,5 +27,3 @@ export const ERROR_CODES = [
 export type ErrorCode = (typeof ERROR_CODES)[number];
 
 export const errorResponseSchema = z.object({ code: z.enum(ERROR_CODES), message: z.string() });
-
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

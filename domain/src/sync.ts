@@ -80,7 +80,6 @@ export const syncRequestSchema = z.object({
   // Each record is validated separately, so that an invalid one does not fail the request.
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
 });
-export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 const rejectedRecordSchema = z.object({
   id: z.string().nullable(),

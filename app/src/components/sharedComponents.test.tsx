@@ -31,37 +31,39 @@ async function renderSheet() {
   return result;
 }
 
-(Platform.OS === 'android' ? describe : describe.skip)('the Android back button', () => {
-  it('closes a sheet instead of the screen', async () => {
-    const { navigation } = await renderSheet();
+if (Platform.OS === 'android') {
+  describe('the Android back button', () => {
+    it('closes a sheet instead of the screen', async () => {
+      const { navigation } = await renderSheet();
 
-    await pressBack();
+      await pressBack();
 
-    expect(screen.queryByText('Sheet')).toBeNull();
-    expect(navigation.getCurrentRoute().name).toBe('Tested');
-  });
-
-  it('closes a dialog instead of the sheet below it', async () => {
-    await renderSheet();
-    openDialog();
-
-    await pressBack();
-
-    expect(screen.queryByText('Dialog')).toBeNull();
-    expect(screen.getByText('Sheet')).toBeOnTheScreen();
-  });
-
-  it('asks before it closes a form with unsaved edits', async () => {
-    await renderScreen(function EditedForm() {
-      useDiscardConfirmation(true);
-      return null;
+      expect(screen.queryByText('Sheet')).toBeNull();
+      expect(navigation.getCurrentRoute().name).toBe('Tested');
     });
 
-    await pressBack();
+    it('closes a dialog instead of the sheet below it', async () => {
+      await renderSheet();
+      openDialog();
 
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+      await pressBack();
+
+      expect(screen.queryByText('Dialog')).toBeNull();
+      expect(screen.getByText('Sheet')).toBeOnTheScreen();
+    });
+
+    it('asks before it closes a form with unsaved edits', async () => {
+      await renderScreen(function EditedForm() {
+        useDiscardConfirmation(true);
+        return null;
+      });
+
+      await pressBack();
+
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
   });
-});
+}
 
 describe('Sheet', () => {
   it('is hidden from screen readers below a dialog', async () => {

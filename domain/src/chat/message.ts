@@ -7,7 +7,7 @@ export const MAX_ANSWER_LENGTH = 40_000;
 export const MAX_CHAT_TITLE_LENGTH = 60;
 export const MAX_IMAGE_COUNT = 3;
 export const MAX_SOURCE_COUNT = 20;
-export const MAX_PASSAGE_LENGTH = 6000;
+const MAX_PASSAGE_LENGTH = 6000;
 
 export const chatSourceSchema = z.enum(['general', 'team']);
 export type ChatSource = z.infer<typeof chatSourceSchema>;

@@ -7,7 +7,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { BrandMark } from '../../components/BrandMark';
-import { TabHeader } from '../../components/Header';
+import { TabHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';

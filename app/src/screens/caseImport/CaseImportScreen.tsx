@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen } from '../../components/Screen';
 import { importCases } from '../../database/importCases';
 import { playSuccessHaptic } from '../../services/haptics';
@@ -70,7 +70,7 @@ export function CaseImportScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('caseImport.title')} backIcon={isUnfinished ? 'back' : 'close'} />
+      <ScreenHeader title={t('caseImport.title')} backIcon={isUnfinished ? 'back' : 'close'} />
       {!isSubmitted && <StageProgress stage={step === 'questions' ? 'columns' : step} />}
       {renderStep()}
     </Screen>

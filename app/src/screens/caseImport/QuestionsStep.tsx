@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { FormLayout } from '../../components/FormLayout';
-import { SelectionCard } from '../../components/SelectionCard';
+import { ChoiceCard } from '../../components/ChoiceCard';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { formatFullDate } from '../../localization/formatters';
@@ -61,7 +61,7 @@ function AnswerChoices({ question, answers, onAnswer }: AnswerChoicesProps): Rea
       return (
         <View role="radiogroup" aria-label={t('logbook.fields.date')} style={styles.choices}>
           {question.choices.map(({ dateOrder, date }) => (
-            <SelectionCard
+            <ChoiceCard
               key={dateOrder}
               title={date ? formatFullDate(date) : t('caseImport.questions.impossibleDate')}
               description={t(`caseImport.questions.dateOrders.${dateOrder}`)}
@@ -75,7 +75,7 @@ function AnswerChoices({ question, answers, onAnswer }: AnswerChoicesProps): Rea
       return (
         <View role="radiogroup" aria-label={t('caseImport.questions.ecmoType.title')} style={styles.choices}>
           {ECMO_TYPE_CHOICES.map((ecmoType) => (
-            <SelectionCard
+            <ChoiceCard
               key={ecmoType}
               title={t(`logbook.procedureTypes.${ecmoType}`)}
               description={t(`caseImport.questions.ecmoTypes.${ecmoType}`)}

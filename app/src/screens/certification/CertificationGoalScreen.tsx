@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormLayout } from '../../components/FormLayout';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen } from '../../components/Screen';
-import { SelectionCard } from '../../components/SelectionCard';
+import { ChoiceCard } from '../../components/ChoiceCard';
 import { StepHeading } from '../../components/StepHeading';
 import { showToast } from '../../components/toasts';
 import { SPACING } from '../../constants/layout';
@@ -60,7 +60,7 @@ export function CertificationGoalScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('certification.form.title')} backIcon="close" />
+      <ScreenHeader title={t('certification.form.title')} backIcon="close" />
       <FormLayout
         footer={
           <Button
@@ -74,7 +74,7 @@ export function CertificationGoalScreen(): ReactNode {
         <StepHeading title={t('certification.form.heading')} hint={t('certification.form.hint')} />
         <View role="radiogroup" aria-label={t('certification.form.title')} style={styles.choices}>
           {GOAL_CHOICES.map(({ kind, icon }) => (
-            <SelectionCard
+            <ChoiceCard
               key={kind}
               icon={icon}
               title={t(`certification.goals.${kind}.name`)}

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -28,7 +28,7 @@ export function CertificationScreen({ navigation, route }: ScreenProps<'Certific
   const goal = useProfile().certificationGoal;
   return (
     <Screen>
-      <Header title={t('certification.title')}>{goal && <GoalMenuButton goal={goal} />}</Header>
+      <ScreenHeader title={t('certification.title')}>{goal && <GoalMenuButton goal={goal} />}</ScreenHeader>
       {goal ? (
         <GoalProgress key={goal.kind} goal={goal} initialDate={route.params?.date ?? toLocalDate()} />
       ) : (

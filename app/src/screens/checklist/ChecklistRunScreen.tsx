@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -32,14 +32,14 @@ export function ChecklistRunScreen({ route }: ScreenProps<'ChecklistRun'>): Reac
 
   return (
     <Screen>
-      <Header backIcon="close" title={query.data?.title}>
+      <ScreenHeader backIcon="close" title={query.data?.title}>
         <IconButton
           icon={RotateCcw}
           label={t('sharedItem.checklist.undo')}
           isDisabled={checkedCount === 0}
           onPress={() => toggleStep(checkedCount - 1, 'lastChecked')}
         />
-      </Header>
+      </ScreenHeader>
       <QueryView query={query}>
         {(run) => (run ? <ActiveRun run={run} onStepPress={toggleStep} /> : <MissingItem />)}
       </QueryView>

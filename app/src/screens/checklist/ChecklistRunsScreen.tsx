@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { VirtualList } from '../../components/VirtualList';
@@ -25,7 +25,7 @@ export function ChecklistRunsScreen({ route }: ScreenProps<'ChecklistRuns'>): Re
   });
   return (
     <Screen>
-      <Header title={t('sharedItem.checklist.runs')} />
+      <ScreenHeader title={t('sharedItem.checklist.runs')} />
       <QueryView query={query}>
         {(runs) =>
           runs.length === 0 ? (

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -36,11 +36,11 @@ export function PastRunScreen({ route, navigation }: ScreenProps<'PastChecklistR
 
   return (
     <Screen>
-      <Header title={title}>
+      <ScreenHeader title={title}>
         {query.data && (
           <IconButton icon={Trash} label={t('sharedItem.checklist.deleteRun')} onPress={confirmDeletion} />
         )}
-      </Header>
+      </ScreenHeader>
       <QueryView query={query}>
         {(run) => (run ? <PastRun run={run} /> : deletion.isIdle && <MissingItem />)}
       </QueryView>

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -29,14 +29,14 @@ export function FileViewerScreen({ route: { params } }: ScreenProps<'FileViewer'
 
   return (
     <Screen>
-      <Header title={params.title} backIcon="close">
+      <ScreenHeader title={params.title} backIcon="close">
         <IconButton
           icon={Share}
           label={t('common.share')}
           isDisabled={!uri || isSharing}
           onPress={shareFile}
         />
-      </Header>
+      </ScreenHeader>
       {renderContent()}
     </Screen>
   );

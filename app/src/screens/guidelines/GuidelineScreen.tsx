@@ -11,7 +11,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { openWebPage } from '../../components/markdown/openWebPage';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
@@ -29,7 +29,7 @@ export function GuidelineScreen({ route }: ScreenProps<'Guideline'>): ReactNode 
   const guideline = findGuideline(guidelineId);
   return (
     <Screen>
-      <Header title={t('guidelines.detailTitle')} />
+      <ScreenHeader title={t('guidelines.detailTitle')} />
       {guideline ? (
         <>
           <ScreenScrollView>

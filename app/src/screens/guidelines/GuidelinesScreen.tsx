@@ -14,7 +14,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ChipRow } from '../../components/Chip';
 import { EmptyState, NoResults } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/SectionHeader';
@@ -39,7 +39,7 @@ export function GuidelinesScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('guidelines.title')} />
+      <ScreenHeader title={t('guidelines.title')} />
       <View style={styles.controls}>
         <SearchField label={t('guidelines.search')} value={query} onChangeText={setQuery} />
         <ChipRow>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { EmptyState, NoResults } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -97,9 +97,9 @@ export function HistoryScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('history.title')}>
+      <ScreenHeader title={t('history.title')}>
         <IconButton icon={SquarePen} label={t('ask.newChat')} onPress={startNewChat} />
-      </Header>
+      </ScreenHeader>
       <SyncBanner />
       <SearchField
         label={t('history.search')}

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -56,9 +56,9 @@ export function FolderScreen({ navigation, route }: ScreenProps<'Folder'>): Reac
 
   return (
     <Screen>
-      <Header title={folder?.name} isTitleLeading>
+      <ScreenHeader title={folder?.name} isTitleLeading>
         {treeQuery.data && folder && renderHeaderButtons(treeQuery.data, folder)}
-      </Header>
+      </ScreenHeader>
       <SyncBanner />
       <QueryView query={treeQuery}>{renderBody}</QueryView>
     </Screen>

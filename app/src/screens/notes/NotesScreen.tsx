@@ -3,7 +3,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TabHeader } from '../../components/Header';
+import { TabHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';

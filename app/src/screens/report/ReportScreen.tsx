@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { FieldError } from '../../components/Field';
 import { Footnote } from '../../components/Footnote';
 import { FormLayout } from '../../components/FormLayout';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -64,7 +64,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   );
   return (
     <Screen>
-      <Header title={t('report.title')} backIcon="close" />
+      <ScreenHeader title={t('report.title')} backIcon="close" />
       <QueryView query={caseCountQuery}>
         {(caseCount) => (
           <FormLayout footer={footer}>

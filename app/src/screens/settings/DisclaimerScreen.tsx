@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useProfile } from '../../hooks/useProfile';
@@ -12,7 +12,7 @@ export function DisclaimerScreen(): ReactNode {
   const { disclaimerAcceptedAt } = useProfile();
   return (
     <Screen>
-      <Header title={t('settings.disclaimer.title')} />
+      <ScreenHeader title={t('settings.disclaimer.title')} />
       <ScreenScrollView>
         <DisclaimerText />
         <Text variant="caption" color="textSecondary" isCentered>

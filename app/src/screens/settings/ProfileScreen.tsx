@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { FormLayout } from '../../components/FormLayout';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -50,7 +50,7 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('settings.profile.title')} backIcon="close" />
+      <ScreenHeader title={t('settings.profile.title')} backIcon="close" />
       <FormLayout
         footer={
           <Button

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RowGroup } from '../../components/Card';
-import { TabHeader } from '../../components/Header';
+import { TabHeader } from '../../components/ScreenHeader';
 import { Icon } from '../../components/Icon';
 import { IconTile, InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';

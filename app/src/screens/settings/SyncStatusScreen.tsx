@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card, CardSegment } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -25,7 +25,7 @@ export function SyncStatusScreen(): ReactNode {
   const changes = useUnsyncedChanges()?.rejectedChanges ?? [];
   return (
     <Screen>
-      <Header title={t('settings.sync.title')} />
+      <ScreenHeader title={t('settings.sync.title')} />
       <VirtualList
         data={changes}
         contentContainerStyle={styles.content}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconTile, InitialsTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -24,7 +24,7 @@ export function ItemHistoryScreen({
   const { t } = useTranslation();
   return (
     <Screen>
-      <Header title={t('sharedItem.history.title')} />
+      <ScreenHeader title={t('sharedItem.history.title')} />
       <HistoryQuery
         queryKey={['itemVersions', params.itemId]}
         fetchData={(api) => fetchVersions(api, params)}

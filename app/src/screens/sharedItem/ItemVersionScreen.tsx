@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useSharedItem, useTeam } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -21,7 +21,7 @@ export function ItemVersionScreen({ route: { params } }: ScreenProps<'SharedItem
   const isSuperseded = version < currentVersion;
   return (
     <Screen>
-      <Header title={t('sharedItem.version', { version })} />
+      <ScreenHeader title={t('sharedItem.version', { version })} />
       <HistoryQuery
         queryKey={['itemVersion', itemId, version]}
         fetchData={(api) => fetchVersionPair(api, params)}

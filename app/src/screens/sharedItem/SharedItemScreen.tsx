@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -35,7 +35,7 @@ export function SharedItemScreen({ route }: ScreenProps<'SharedItem'>): ReactNod
   if (query.data) return <ItemView key={query.data.item.id} localItem={query.data} />;
   return (
     <Screen>
-      <Header title={null} />
+      <ScreenHeader title={null} />
       <QueryView query={query}>{() => <MissingItem />}</QueryView>
     </Screen>
   );
@@ -52,9 +52,9 @@ function ItemView({ localItem }: { localItem: LocalItem }): ReactNode {
 
   return (
     <Screen>
-      <Header title={t(`team.kinds.${kind}.singular`)}>
+      <ScreenHeader title={t(`team.kinds.${kind}.singular`)}>
         <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={openMenu} />
-      </Header>
+      </ScreenHeader>
       <ScreenScrollView automaticallyAdjustKeyboardInsets refreshControl={<SyncRefreshControl />}>
         <ItemHeading title={item.title} byline={formatLocalByline(localItem)} />
         <EditStatus localItem={localItem} onReopen={isAdmin ? openEditor : undefined} />

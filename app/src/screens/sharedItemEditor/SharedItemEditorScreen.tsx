@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { findItemAutosave } from '../../database/itemAutosaves';
@@ -21,7 +21,7 @@ export function SharedItemEditorScreen({ route: { params } }: ScreenProps<'Share
   });
   return (
     <Screen>
-      <Header
+      <ScreenHeader
         backIcon="close"
         title={t(itemId ? `sharedItem.editor.editTitle.${kind}` : `team.kinds.${kind}.create`)}
       />

@@ -10,7 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -69,7 +69,7 @@ export function JoinTeamScreen({ navigation }: ScreenProps<'JoinTeam'>): ReactNo
 
   return (
     <Screen>
-      <Header title={t('team.join.title')} />
+      <ScreenHeader title={t('team.join.title')} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -37,7 +37,7 @@ export function TeamInvitesScreen({ route }: ScreenProps<'TeamInvites'>): ReactN
   const teamQuery = useTeam(route.params.teamId);
   return (
     <Screen>
-      <Header title={t('team.invites.title')} />
+      <ScreenHeader title={t('team.invites.title')} />
       {isOnline ? (
         <TeamQueryView query={teamQuery}>{(team) => <InviteList team={team} />}</TeamQueryView>
       ) : (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { CardSegment, RowGroup } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
@@ -39,7 +39,7 @@ export function TeamMembersScreen({ route }: ScreenProps<'TeamMembers'>): ReactN
   useSyncOnMount();
   return (
     <Screen>
-      <Header title={teamQuery.data?.name} />
+      <ScreenHeader title={teamQuery.data?.name} />
       {!isOnline && <Banner icon={CloudOff} message={t('team.members.offline')} style={styles.banner} />}
       <TeamQueryView query={teamQuery}>
         {(team) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Header } from '../../components/Header';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useTeam } from '../../hooks/useTeams';
@@ -17,9 +17,9 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
   useSyncOnMount();
   return (
     <Screen>
-      <Header title={teamQuery.data?.name} isTitleLeading>
+      <ScreenHeader title={teamQuery.data?.name} isTitleLeading>
         {teamQuery.data && <TeamHeaderActions team={teamQuery.data} />}
-      </Header>
+      </ScreenHeader>
       <SyncBanner />
       {teamQuery.data?.role === 'admin' && <AutosaveBanners teamId={teamQuery.data.id} />}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>

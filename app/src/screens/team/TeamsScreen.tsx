@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { TabHeader } from '../../components/Header';
+import { TabHeader } from '../../components/ScreenHeader';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../components/Screen';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormLayout } from '../../../components/FormLayout';
-import { Header } from '../../../components/Header';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../../constants/typography';
@@ -74,7 +74,7 @@ export function CaseForm({ title, source }: { title: string; source: CaseFormSou
 
   return (
     <FormProvider {...form}>
-      <Header title={title} backIcon="close">
+      <ScreenHeader title={title} backIcon="close">
         {editedCase && (
           <IconButton
             icon={Ellipsis}
@@ -84,7 +84,7 @@ export function CaseForm({ title, source }: { title: string; source: CaseFormSou
             }
           />
         )}
-      </Header>
+      </ScreenHeader>
       <FormLayout footer={footer}>
         {isRejected && <Banner icon={CloudAlert} tone="error" message={t('logbook.form.rejected')} />}
         {duplicatedCase && (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Header } from '../../../components/Header';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
@@ -30,7 +30,7 @@ export function CaseFormScreen({ navigation, route }: ScreenProps<'CaseForm'>): 
   }
   return (
     <Screen>
-      <Header title={title} backIcon="close" />
+      <ScreenHeader title={title} backIcon="close" />
       <QueryView query={sourceQuery}>
         {() => (
           <EmptyState

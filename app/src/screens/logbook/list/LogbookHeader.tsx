@@ -6,7 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabHeader } from '../../../components/Header';
+import { TabHeader } from '../../../components/ScreenHeader';
 import { IconButton } from '../../../components/IconButton';
 import type { DateRange } from '../../../database/cases';
 import { useCaseExport } from '../../../hooks/useCaseExport';

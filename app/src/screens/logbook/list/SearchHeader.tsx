@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { TabHeader } from '../../../components/Header';
+import { TabHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { SPACING } from '../../../constants/layout';
 import { useBackHandler } from '../../../hooks/useBackHandler';

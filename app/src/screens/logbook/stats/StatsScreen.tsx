@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Header } from '../../../components/Header';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen, ScreenScrollView } from '../../../components/Screen';
@@ -44,13 +44,13 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactNode {
 
   return (
     <Screen>
-      <Header title={t('logbook.stats.title')}>
+      <ScreenHeader title={t('logbook.stats.title')}>
         <IconButton
           icon={Share}
           label={t('logbook.stats.share')}
           onPress={() => navigation.navigate('Report', period.range)}
         />
-      </Header>
+      </ScreenHeader>
       <QueryView query={statsQuery}>
         {(stats) => (
           <ScreenScrollView>

@@ -7,7 +7,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button';
-import { Header } from '../../../components/Header';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useBottomInset } from '../../../components/Screen';
 import { SHORT_SCREEN_HEIGHT, SPACING } from '../../../constants/layout';
 import { EDITOR_MARGIN } from '../../../services/notes/editorCss';
@@ -52,12 +52,12 @@ export function NoteEditor(props: NoteEditorProps): ReactNode {
   return (
     // The offset lets the keyboard cover the padding that the toolbar has for the home bar.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.fill}>
-      <Header title={<SaveStatus session={session} />}>
+      <ScreenHeader title={<SaveStatus session={session} />}>
         <NoteActionsButton session={session} onOpen={hideKeyboard} />
         {isKeyboardVisible && (
           <Button isCompact variant="text" label={t('common.done')} onPress={hideKeyboard} />
         )}
-      </Header>
+      </ScreenHeader>
       <NoteNotice session={session} />
       <View style={styles.heading}>
         <NoteTitleInput

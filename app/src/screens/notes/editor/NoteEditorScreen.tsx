@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Header } from '../../../components/Header';
+import { ScreenHeader } from '../../../components/ScreenHeader';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { BLANK_NOTE } from '../../../database/notes';
@@ -19,7 +19,7 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactNod
   });
   return (
     <Screen>
-      {query.data === undefined && <Header title={null} />}
+      {query.data === undefined && <ScreenHeader title={null} />}
       <QueryView query={query}>
         {(record) => (
           <NoteEditor

@@ -8,7 +8,7 @@ import { playSelectionHaptic } from '../services/haptics';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
-interface SelectionCardProps {
+interface ChoiceCardProps {
   icon?: LucideIcon;
   title: string;
   description?: string;
@@ -17,13 +17,7 @@ interface SelectionCardProps {
 }
 
 /** One of several exclusive choices that each need a description. */
-export function SelectionCard({
-  icon,
-  title,
-  description,
-  isSelected,
-  onSelect,
-}: SelectionCardProps): ReactNode {
+export function ChoiceCard({ icon, title, description, isSelected, onSelect }: ChoiceCardProps): ReactNode {
   const styles = useStyles();
   return (
     <ListRow

@@ -28,7 +28,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   );
 }
 
-interface HeaderProps extends TabHeaderProps {
+interface ScreenHeaderProps extends TabHeaderProps {
   /** `close` suits a form or viewer that slides up. */
   backIcon?: 'back' | 'close';
   /** Sets a larger title beside the back button instead of in the center. */
@@ -36,13 +36,13 @@ interface HeaderProps extends TabHeaderProps {
   onBack?(): void;
 }
 
-export function Header({
+export function ScreenHeader({
   title,
   backIcon = 'back',
   isTitleLeading,
   onBack,
   children,
-}: HeaderProps): ReactNode {
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
