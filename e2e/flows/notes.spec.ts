@@ -11,7 +11,7 @@ import {
   openNote,
   pasteHtml,
   submitPrompt,
-} from './noteSteps';
+} from '../support/noteSteps';
 
 test('acceptance 9: deleting a folder that holds 2 notes leaves both at the root', async ({
   page,

@@ -2,7 +2,7 @@ import { createSamplePdf } from '@primed/dev/seed/createSamplePdf';
 import { FOOTER, selectTeamSource, sendQuestion } from '../support/askSteps';
 import { expect, test } from '../support/fixtures';
 import { openTab, tapButton } from '../support/gestures';
-import { getNoteBody } from './noteSteps';
+import { getNoteBody } from '../support/noteSteps';
 import { createTeam } from '../support/teamSteps';
 
 const PDF_PAGES = [

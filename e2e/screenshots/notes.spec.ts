@@ -11,7 +11,7 @@ import {
   openNote,
   submitPrompt,
   triggerSync,
-} from '../flows/noteSteps';
+} from '../support/noteSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {

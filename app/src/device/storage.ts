@@ -40,6 +40,8 @@ export interface FileSystem {
   /** Returns the value that FormData takes for the file at `path`. */
   createFormPart(path: string, mimeType: string): Promise<Blob>;
   deleteFile(path: string): Promise<void>;
+  /** Deletes the copy at `uri` that a picker made. */
+  deletePickedFile(uri: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Deletes temporary files: exports, and the copies that pickers make. */
   clearCache(): Promise<void>;

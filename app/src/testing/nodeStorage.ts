@@ -63,6 +63,7 @@ export function createNodeStorage() {
       },
       createFormPart: async (path, type) => new Blob([await readFile(join(directory, path))], { type }),
       deleteFile: deletePath,
+      deletePickedFile: (uri) => rm(uri, { force: true }),
       deleteDirectory: deletePath,
       clearCache: () => deletePath('cache'),
     } satisfies FileSystem,

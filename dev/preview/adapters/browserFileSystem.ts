@@ -13,6 +13,7 @@ export const browserFileSystem: FileSystem = {
   downloadFile: async (url, path, options) => set(path, await fetchBlob(url, options), blobStore),
   createFormPart: readStoredBlob,
   deleteFile: (path) => del(path, blobStore),
+  deletePickedFile: async (uri) => URL.revokeObjectURL(uri),
   async deleteDirectory(directory) {
     const paths = await keys<string>(blobStore);
     await delMany(

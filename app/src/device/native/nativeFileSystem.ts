@@ -39,6 +39,8 @@ export const nativeFileSystem: FileSystem = {
 
   deleteFile: async (path) => deleteEntry(new File(Paths.document, path)),
 
+  deletePickedFile: async (uri) => deleteEntry(new File(uri)),
+
   deleteDirectory: async (path) => deleteEntry(new Directory(Paths.document, path)),
 
   async clearCache() {

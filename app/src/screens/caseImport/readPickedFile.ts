@@ -2,9 +2,6 @@ import { MAX_CASE_FILE_BYTES, type CaseFileError } from '@primed/domain';
 import type { FileSystem } from '../../device/storage';
 import { createDraft, type ImportDraft } from './importDraft';
 
-// FileSystem deletes by path only, so the picker's copy is moved to this path first.
-const TEMPORARY_PATH = 'case-import.tmp';
-
 export type FileError = Pick<CaseFileError, 'code' | 'rowNumber'>;
 type PickedFileResult = { draft: ImportDraft; fileError: null } | { draft: null; fileError: FileError };
 
@@ -19,8 +16,7 @@ export async function readPickedFile(
       return { draft: null, fileError: { code: 'file_too_large', rowNumber: null } };
     bytes = await fileSystem.readBytes(uri);
   } finally {
-    await fileSystem.moveFile(uri, TEMPORARY_PATH);
-    await fileSystem.deleteFile(TEMPORARY_PATH);
+    await fileSystem.deletePickedFile(uri);
   }
   const draft = createDraft(name, bytes);
   const { fileError } = draft.result;

@@ -51,16 +51,9 @@ export async function importFiles(pickedFiles: PickedFile[], context: ImportCont
 /** Deletes the pickers' copies, which still have their EXIF. A copy that no longer exists is skipped. */
 export async function deletePickedFiles(
   pickedFiles: PickedFile[],
-  { fileSystem, createId }: ImportContext,
+  { fileSystem }: ImportContext,
 ): Promise<void> {
-  await Promise.allSettled(
-    pickedFiles.map(async ({ uri }) => {
-      // FileSystem deletes only by path.
-      const temporaryPath = `${createId()}.tmp`;
-      await fileSystem.moveFile(uri, temporaryPath);
-      await fileSystem.deleteFile(temporaryPath);
-    }),
-  );
+  await Promise.allSettled(pickedFiles.map(({ uri }) => fileSystem.deletePickedFile(uri)));
 }
 
 async function importFile({ uri, fileName }: PickedFile, context: ImportContext): Promise<ImportedFile> {

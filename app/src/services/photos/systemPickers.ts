@@ -18,14 +18,8 @@ const REQUESTER_STORAGE_KEY = 'imagePickerRequester';
 
 export async function takePhoto(requester: string): Promise<PickedFile[] | 'permission_denied'> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'permission_denied';
-  try {
-    const assets = await runImagePicker(requester, () => launchCameraAsync({ mediaTypes: 'images' }));
-    return assets.map(({ uri }) => ({ uri }));
-  } catch (error) {
-    // Below Android 10, launchCameraAsync also asks for the storage permission.
-    if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'permission_denied';
-    throw error;
-  }
+  const assets = await runImagePicker(requester, () => launchCameraAsync({ mediaTypes: 'images' }));
+  return assets.map(({ uri }) => ({ uri }));
 }
 
 /** `selectionLimit` must be at least 1, because the library reads 0 as unlimited. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '../support/fixtures';
-import { answerDialog, chooseFromSheet, setAirplaneMode, tapButton } from '../support/gestures';
+import { expect } from './fixtures';
+import { answerDialog, chooseFromSheet, setAirplaneMode, tapButton } from './gestures';
 
 export function buildNote(data) {
   return { type: 'note', id: randomUUID(), data: { kind: 'note', ...data } };
