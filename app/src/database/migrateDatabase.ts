@@ -19,7 +19,8 @@ const MIGRATIONS = [
 /** Applies the pending migrations in one transaction. On failure it closes `connection`, which rolls back. */
 export async function migrateDatabase(connection: SqliteConnection, migrations = MIGRATIONS): Promise<void> {
   try {
-    await connection.runScript('PRAGMA foreign_keys = ON');
+    // A page cache of up to 32 MB holds the indexes that a large sync or import rewrites. The default is 2 MB.
+    await connection.runScript('PRAGMA foreign_keys = ON; PRAGMA cache_size = -32768');
     const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version', []);
     const pendingMigrations = migrations.slice(row?.user_version);
     if (pendingMigrations.length === 0) return;

@@ -34,7 +34,7 @@ const minutesSchema = z
   .max(MAX_CASE_MINUTES, 'minutes_invalid');
 const optionalMinutesSchema = minutesSchema.nullable().default(null);
 const detailSchema = createTextSchema(MAX_CASE_DETAIL_LENGTH).nullable().default(null);
-const clampTimesSchema = z.object({ cpbMinutes: minutesSchema, crossClampMinutes: minutesSchema });
+const CLAMP_TIME_PATHS = ['', 'cpbMinutes', 'crossClampMinutes'];
 
 const caseFieldsSchema = z
   .object({
@@ -64,11 +64,11 @@ const caseFieldsSchema = z
     /** Null means that the credit is derived from the other fields. */
     activityCredit: z.enum(ACTIVITY_CREDITS).nullable().default(null),
   })
-  .refine((fields) => Number(fields.crossClampMinutes) <= Number(fields.cpbMinutes), {
+  .refine((fields) => (fields.crossClampMinutes ?? 0) <= (fields.cpbMinutes ?? Infinity), {
     error: 'cross_clamp_exceeds_cpb',
     path: ['crossClampMinutes'],
-    // Runs whenever both times are valid numbers, so an error in another field does not hide this one.
-    when: ({ value }) => clampTimesSchema.safeParse(value).success,
+    // Runs unless the object itself or one of the two times is invalid, so no other error hides this one.
+    when: ({ issues }) => !issues.some(({ path = [] }) => CLAMP_TIME_PATHS.includes(path.join('.'))),
   });
 
 /** The fields of a case that the user enters. */
