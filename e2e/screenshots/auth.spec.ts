@@ -43,3 +43,16 @@ test('expired session', async ({ page, backend, launchApp }) => {
   await tapButton(page, 'Remove my data from this phone');
   await captureScreen(page, 'auth-remove-data');
 });
+
+test('expired code', async ({ page, launchApp }) => {
+  await launchApp();
+  await tapButton(page, 'Sign in');
+  await submitEmail(page, 'expired@example.test');
+  // The server treats a code that it does not hold like one that has expired.
+  await page.route('**/auth/verify', (route) =>
+    route.continue({ postData: route.request().postData().replace('expired', 'unknown') }),
+  );
+  await submitCode(page, TEST_VERIFICATION_CODE);
+  await page.getByText('That code has expired').waitFor();
+  await captureScreen(page, 'auth-page-expired-code');
+});
