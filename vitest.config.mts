@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Vitest runs every *.test.ts in Node. Jest runs every *.test.tsx under the iOS and Android presets.
@@ -5,6 +6,8 @@ const WORKSPACES = ['domain', 'server', 'app', 'dev'];
 
 export default defineConfig({
   test: {
+    // Each worker's servers open up to 20 of PostgreSQL's 100 default connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

@@ -14,6 +14,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
