@@ -15,7 +15,8 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   maxWorkers: '100%',
-  testTimeout: 60_000,
+  // With an empty cache, the first test also compiles the modules that React Native loads lazily.
+  testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

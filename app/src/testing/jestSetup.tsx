@@ -27,7 +27,7 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Screens update from real SQLite reads and timers, outside any act() call, and tests wait for the result.
 beforeEach(() => {
