@@ -11,7 +11,7 @@ import {
   test,
 } from '../support/askSteps';
 import { expect } from '../support/fixtures';
-import { setAirplaneMode, tapButton } from '../support/gestures';
+import { scrollScreen, setAirplaneMode, tapButton } from '../support/gestures';
 import { signInThroughPages } from '../support/signInSteps';
 import { createTeam } from '../support/teamSteps';
 
@@ -145,8 +145,7 @@ test('the scroll position holds through the completion of a long answer', async 
   reply.sendToken(`The conclusion.\n\n${'A paragraph.\n\n'.repeat(30)}`);
   await expect(page.getByText('The conclusion.')).toBeInViewport();
   const earlierQuestion = page.getByText('Question 20?');
-  await page.getByText('The conclusion.').hover();
-  await page.mouse.wheel(0, -600);
+  await scrollScreen(page, -600);
   await expect(earlierQuestion).toBeInViewport();
   await earlierQuestion.hover();
   const expectedBox = await earlierQuestion.boundingBox();

@@ -33,6 +33,13 @@ export async function swipeLeft(locator) {
   await mouse.up();
 }
 
+/** Scrolls by `deltaY` pixels. `locator.hover()` is avoided because its retries also change the scroll offset. */
+export async function scrollScreen(page, deltaY) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, deltaY);
+}
+
 export async function setAirplaneMode(page, isOn) {
   await page.context().setOffline(isOn);
   // NetInfo listens to this event, which Chromium's offline emulation does not always send.

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { IconButton } from '../../components/IconButton';
 import { VirtualList, type VirtualListRef } from '../../components/VirtualList';
 import { RADIUS, SHADOW, SPACING } from '../../constants/layout';
@@ -43,13 +44,19 @@ export function MessageList({
   const [initialIndex] = useState(anchorIndex);
   const scrolledIndexRef = useRef(anchorIndex);
 
+  const isMotionReduced = useReducedMotion();
+  const scrollToTurn = useCallback(
+    (index: number) => listRef.current?.scrollToIndex({ index, animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
+
   useEffect(() => {
     if (scrolledIndexRef.current === anchorIndex) return;
     scrolledIndexRef.current = anchorIndex;
     setLastVisibleIndex(null);
     // The native view clamps the offset to its content, which includes a new turn only from the next frame on.
-    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index: anchorIndex, animated: true }));
-  }, [anchorIndex]);
+    requestAnimationFrame(() => scrollToTurn(anchorIndex));
+  }, [anchorIndex, scrollToTurn]);
 
   // The key discards a recycled row's state. The last turn fills the viewport, so that it can scroll to the top.
   const renderTurn = useCallback(
@@ -85,7 +92,7 @@ export function MessageList({
           size={18}
           label={t('ask.scrollToLatest')}
           style={styles.scrollButton}
-          onPress={() => listRef.current?.scrollToIndex({ index: lastIndex, animated: true })}
+          onPress={() => scrollToTurn(lastIndex)}
         />
       )}
     </>
