@@ -60,6 +60,16 @@ describe('PATCH /teams/:id/members/:userId', () => {
 });
 
 describe('DELETE /teams/:id/members/:userId', () => {
+  it('removes a member who rejoined after an earlier removal', async () => {
+    const member = await team.addMember();
+    await team.removeMember(member);
+    await team.addMember(member);
+
+    const response = await team.removeMember(member);
+
+    expect(response.statusCode).toBe(204);
+  });
+
   it('lets a member leave', async () => {
     const member = await team.addMember();
 

@@ -59,6 +59,7 @@ export function removeMember(database: Database, actor: TeamActor, userId: strin
           .select((expression) => ['code', expression.val(userId).as('userId')])
           .where('teamId', '=', teamId),
       )
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
 }
