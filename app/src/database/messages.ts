@@ -1,4 +1,4 @@
-import { messageDataSchema, type MessageData } from '@primed/domain';
+import { blankTeamPassages, messageDataSchema, type MessageData } from '@primed/domain';
 import type { Question } from './drafts';
 import type { Reader, Transaction } from './localDatabase';
 import { findRecord, saveRecords, selectRecords } from './records';
@@ -105,11 +105,9 @@ export async function removeTeamPassages(transaction: Transaction, teamId: strin
      )`,
     [teamId],
   );
-  const blankedMessages = messages.map(({ id, data }) => {
-    const sources = data.sources.map((source) =>
-      source.teamId === teamId ? { ...source, passage: '' } : source,
-    );
-    return { id, data: { ...data, sources } };
-  });
+  const blankedMessages = messages.map(({ id, data }) => ({
+    id,
+    data: blankTeamPassages(data, (sourceTeamId) => sourceTeamId === teamId),
+  }));
   await saveRecords(transaction, 'message', blankedMessages);
 }

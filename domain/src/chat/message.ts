@@ -57,3 +57,14 @@ export const messageDataSchema = z.object({
   createdAt: timestampSchema,
 });
 export type MessageData = z.infer<typeof messageDataSchema>;
+
+/** Returns `message` with an empty `passage` in each source whose `teamId` satisfies `isFormerTeam`. */
+export function blankTeamPassages(
+  message: MessageData,
+  isFormerTeam: (teamId: string) => boolean,
+): MessageData {
+  const sources = message.sources.map((source) =>
+    source.teamId && isFormerTeam(source.teamId) ? { ...source, passage: '' } : source,
+  );
+  return { ...message, sources };
+}

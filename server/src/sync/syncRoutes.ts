@@ -4,6 +4,7 @@ import type { Dependencies, Server } from '../dependencies';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 import { createServerDataSchemas, validateRecords } from './validateRecords';
+import { withholdTeamPassages } from './withholdTeamPassages';
 
 export function registerSyncRoutes(server: Server, { database, clock, settings }: Dependencies): void {
   const dataSchemas = createServerDataSchemas(clock);
@@ -21,9 +22,10 @@ export function registerSyncRoutes(server: Server, { database, clock, settings }
       const push = await pushRecords(database, { userId, deviceId: body.deviceId }, records);
       const page = await pullRecords(database, userId, isCurrentEpoch ? body.cursor : 0);
       const pulledIds = new Set(page.records.map((record) => record.id));
+      const winningRecords = push.winningRecords.filter((record) => !pulledIds.has(record.id));
       return {
         ...page,
-        records: [...push.winningRecords.filter((record) => !pulledIds.has(record.id)), ...page.records],
+        records: await withholdTeamPassages(database, userId, [...winningRecords, ...page.records]),
         rejectedRecords: [...validation.rejectedRecords, ...push.rejectedRecords],
         serverTime: getTimestamp(clock),
         syncEpoch: settings.SYNC_EPOCH,
