@@ -15,9 +15,9 @@ export interface RankedQuestion {
   rank: number | null;
 }
 
-export async function buildProtocolIndex(): Promise<TeamIndex> {
+export async function buildProtocolIndex(items = protocols): Promise<TeamIndex> {
   const index = createTeamIndex(randomUUID());
-  for (const protocol of protocols) await index.setItem({ ...protocol, version: 1, pages: null });
+  for (const item of items) await index.setItem({ ...item, version: 1, pages: null });
   return index;
 }
 
@@ -35,7 +35,7 @@ export function countRetrievedKeyPoints(questions: { question: string; expectedT
   ).length;
 }
 
-export function listQuestionsWithSources(index: TeamIndex, questions: string[]): string[] {
+export function listQuestionsWithSources(questions: string[], index?: TeamIndex): string[] {
   return questions.filter(
     (text) => retrieveSources({ text, previousMessages: [] }, index).sources.length > 0,
   );

@@ -5,6 +5,8 @@ import { selectAssistantClient } from '../selectAssistantClient';
 import { createAnswerReport } from './answerReport';
 import guidelineQuestions from './guidelineQuestions.json';
 import heldOutQuestions from './heldOutQuestions.json';
+import independentProtocols from './independentProtocols.json';
+import independentQuestions from './independentQuestions.json';
 import offTopicQuestions from './offTopicQuestions.json';
 import {
   buildProtocolIndex,
@@ -30,19 +32,25 @@ const tuningResults = rankQuestions(index, tuningQuestions);
 console.log('| Questions | Count | First (target 80%) | Top 8 (target 95%) |\n| --- | --- | --- | --- |');
 printScores('Tuning', tuningResults);
 printScores('Held out', rankQuestions(index, heldOutQuestions));
+const independentIndex = await buildProtocolIndex(independentProtocols);
+printScores('Independent', rankQuestions(independentIndex, independentQuestions));
 
-const { tuning, heldOut } = guidelineQuestions;
+const { tuning, heldOut, independent, unanswered } = guidelineQuestions;
 console.log('\n| Guideline questions | Count | Key point retrieved |\n| --- | --- | --- |');
 console.log(`| Tuning | ${tuning.length} | ${countRetrievedKeyPoints(tuning)} |`);
 console.log(`| Held out | ${heldOut.length} | ${countRetrievedKeyPoints(heldOut)} |`);
+console.log(`| Independent | ${independent.length} | ${countRetrievedKeyPoints(independent)} |`);
+console.log(
+  `| No key point applies | ${unanswered.length} | ${listQuestionsWithSources(unanswered).length} |`,
+);
 
-const falseMatches = listQuestionsWithSources(index, offTopicQuestions);
+const falseMatches = listQuestionsWithSources(offTopicQuestions, index);
 console.log(
   `\nOff-topic questions that retrieved a source: ${falseMatches.length} of ${offTopicQuestions.length}`,
 );
 for (const question of falseMatches) console.log(`- ${question}`);
 
-// Held-out misses are never printed, so that nobody tunes on them.
+// Held-out and independent misses are never printed, so that nobody tunes on them.
 console.log('\nTuning questions whose item was not first:');
 for (const { question, rank } of tuningResults.filter((result) => result.rank !== 1)) {
   console.log(`- ${question} (${rank === null ? 'not retrieved' : `rank ${rank}`})`);

@@ -82,7 +82,11 @@ function isPlausibleTypo(word: string, candidate: string, distance: number): boo
   if (word.match(CONTRASTING_PREFIX_PATTERN)?.[0] !== candidate.match(CONTRASTING_PREFIX_PATTERN)?.[0])
     return false;
   const isTransposition = [...word].sort().join('') === [...candidate].sort().join('');
+  // A dropped letter rarely gives another English word, whereas a replaced one does: "flood" and "floor".
+  const isOmission = distance === 1 && candidate.length > word.length;
   return (
-    isTransposition || word.length >= (distance === 1 ? MIN_LENGTH_FOR_ONE_EDIT : MIN_LENGTH_FOR_TWO_EDITS)
+    isTransposition ||
+    isOmission ||
+    word.length >= (distance === 1 ? MIN_LENGTH_FOR_ONE_EDIT : MIN_LENGTH_FOR_TWO_EDITS)
   );
 }

@@ -52,6 +52,7 @@ describe('correctWords', () => {
   it.each([
     ['hepairn', 'heparin'],
     ['cardioplejia', 'cardioplegia'],
+    ['bypas', 'bypass'],
     ['vvecmo', 'vv ecmo'],
     ['flood', 'flood'],
     ['hypercalcemia', 'hypercalcemia'],

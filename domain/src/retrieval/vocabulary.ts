@@ -4,8 +4,8 @@
 /** Concepts that mark a question as clinical. */
 export const PERFUSION_CONCEPTS = `
 cpb, cardiopulmonary bypass, cardio pulmonary bypass, bypass, on pump, on the pump, pump run, extracorporeal circulation, ecc
-heart lung machine, hlm, bypass machine, pump console > cpb
-ecmo, extracorporeal membrane oxygenation, extra corporeal membrane oxygenation, ecls, extracorporeal life support, ekmo
+heart lung machine, hlm, bypass machine, pump console, stockert > cpb
+ecmo, extracorporeal membrane oxygenation, extra corporeal membrane oxygenation, ecls, extracorporeal life support, extracorporeal support, ekmo, eck mo
 vv, venovenous, v v > ecmo
 va, venoarterial, v a > ecmo
 ecpr, e cpr, extracorporeal cpr, extracorporeal cardiopulmonary resuscitation > ecmo, cpr
@@ -14,7 +14,7 @@ miecc, minimally invasive extracorporeal circuit, minimally invasive extracorpor
 differential hypoxemia, differential hypoxia, harlequin, north south, dual circulation > hypoxemia
 recirculation
 perfusion
-anticoagulation, blood thinner
+anticoagulation, anticoag, blood thinner
 heparin, ufh, unfractionated heparin, heparinize, heparinization, hep > anticoagulation
 lmwh, low molecular weight heparin, enoxaparin, lovenox > anticoagulation
 act, activated clotting time, activated coagulation time, clotting time, a c t, hemochron > anticoagulation
@@ -25,7 +25,7 @@ bivalirudin, bival, angiomax, angiox > dti, anticoagulation
 argatroban > dti, anticoagulation
 dti, direct thrombin inhibitor
 protamine > reversal
-antixa, antifactor xa, xa, anti 10a, anti 10 a > anticoagulation
+antixa, antifactor xa, xa, anti 10a, anti 10 a, anti ten a > anticoagulation
 aptt, ptt, partial thromboplastin time, activated partial thromboplastin time > anticoagulation
 inr, international normalized ratio, prothrombin time
 warfarin, coumadin > anticoagulation
@@ -51,7 +51,7 @@ fibrinogen
 platelet, plt, thrombocyte
 mtp, massive transfusion > transfusion
 blood conservation, pbm, patient blood management, blood saving, conserve blood, save blood
-jehovah witness, jehovah, jw, bloodless, refuse blood, decline blood, refuse transfusion, decline transfusion, blood refusal
+jehovah witness, jehovah, jw, bloodless, refuse blood, decline blood, refuse transfusion, decline transfusion, blood refusal, religious
 cell saver, cellsaver, cell salvage, autotransfusion, auto transfusion, blood salvage, ics
 anh, acute normovolemic hemodilution, normovolemic hemodilution > hemodilution
 hemodilution, dilutional
@@ -65,7 +65,7 @@ cold agglutinin, agglutinin, cold antibody
 thrombosis, thrombus, thrombi, clot
 cardioplegia, plegia, plege, pleg, cardioplegic, cpg, cp, arrest the heart > myocardial protection
 myocardial protection, myocardial preservation, cardioprotection, protect the heart
-del nido, delnido, nido, del neato, del nito, del needo > cardioplegia, myocardial protection
+del nido, delnido, nido, del neato, del nito, del needo, dell needo > cardioplegia, myocardial protection
 htk, custodiol, bretschneider, histidine tryptophan ketoglutarate > cardioplegia, myocardial protection
 buckberg, blood cardioplegia, blood plegia > cardioplegia, myocardial protection
 microplegia, miniplegia > cardioplegia, myocardial protection
@@ -92,8 +92,8 @@ mycobacterium, mycobacteria, chimaera, ntm
 blood gas, blood gases, abg, vbg, arterial blood gas, arterial blood gases
 alpha stat, alphastat, α stat > blood gas
 ph stat, phstat > blood gas
-co2, carbon dioxide, paco2, pco2
-pao2, po2, oxygen tension, hyperoxia, hyperoxemia > oxygen
+co2, carbon dioxide, paco2, pco2, partial pressure of carbon dioxide
+pao2, po2, partial pressure of oxygen, oxygen tension, hyperoxia, hyperoxemia > oxygen
 pf ratio, p f, p f ratio, pao2 fio2, pao2 fio2 ratio > pao2, fio2
 fio2, fdo2, oxygen fraction, fraction of inspired oxygen > oxygen
 svo2, sv o2, mixed venous, venous saturation, venous sat, venous oxygen saturation, mixed venous saturation, mixed venous oxygen saturation, scvo2 > saturation
@@ -126,7 +126,7 @@ circuit
 prime
 reservoir, cardiotomy
 suction, sucker
-centrifugal, centrimag, rotaflow
+centrifugal, centrimag, rotaflow, cone, biopump
 roller pump, roller head, raceway
 occlusion, occlusive
 arterial filter, arterial line filter, alf
@@ -173,10 +173,12 @@ pulmonary hypertension, phtn, pah
 air embolism, air embolus, air emboli, gas embolism, gas emboli, gme, gaseous microemboli > air, embolism
 embolism, emboli, embolus, embolic
 deairing, deair > air
+air lock, airlock > air
 mcs, mechanical circulatory support, mechanical support, circulatory support
 vad, ventricular assist device, assist device > mcs
 lvad, left ventricular assist device, heartmate, hm3, l vad > vad, mcs
 rvad, right ventricular assist device, protek duo, protekduo > vad, mcs
+balloon > iabp
 iabp, intra aortic balloon pump, intraaortic balloon pump, intra aortic balloon, balloon pump, counterpulsation > mcs
 impella, microaxial pump, pvad > mcs
 cabg, coronary artery bypass graft, coronary artery bypass, coronary bypass
@@ -190,7 +192,8 @@ mics, minimally invasive, port access, mini mitral, minithoracotomy
 resternotomy, redo sternotomy, reoperation, reoperative > redo
 nrp, normothermic regional perfusion
 dcd, donation after circulatory death
-hipec, hyperthermic intraperitoneal chemotherapy, heated chemotherapy, heated chemo
+hipec, hyperthermic intraperitoneal chemotherapy, heated chemotherapy, heated chemo, hot chemo > chemotherapy
+chemotherapy, chemo, cytotoxic, mitomycin, cisplatin, oxaliplatin, melphalan
 tee, toe, transesophageal echocardiography, transesophageal echo, echocardiography, echocardiogram
 ecg, ekg, electrocardiogram
 map, mean arterial pressure, perfusion pressure, blood pressure, bp, mean pressure
@@ -242,6 +245,42 @@ distension, distention, distended
 ventilation, ventilator, ventilatory, vent days, vent settings
 antibiotic, antimicrobial, cefazolin, ancef
 hand crank, handcrank, crank
+prebypass, pre bypass, pre cpb > cpb
+ecpella, ecmella > impella, ecmo
+cardiohelp, cardio help > ecmo
+tandemheart, tandem heart > mcs
+tah, total artificial heart, syncardia > mcs
+evlp, ex vivo lung perfusion > lung
+vvb, venovenous bypass > liver
+prp, platelet rich plasma, platelet gel > platelet
+catheterization laboratory, cath lab, catheter lab, catheter laboratory
+pci, percutaneous coronary intervention
+lead extraction, laser lead
+fhr, fetal heart rate > pregnancy
+mri, magnetic resonance imaging > imaging
+computed tomography, ct, cat scan > imaging
+dvt, deep vein thrombosis, deep venous thrombosis > thrombosis
+dic, disseminated intravascular coagulation > coagulopathy
+ldh, lactate dehydrogenase > hemolysis
+vti, velocity time integral
+lvot, left ventricular outflow tract
+pcwp, wedge pressure, pulmonary capillary wedge pressure
+pulsatility index, pi event
+peep, positive end expiratory pressure > ventilation
+oxygenation index, oi
+pphn, persistent pulmonary hypertension of the newborn > pulmonary hypertension, neonate
+cdh, congenital diaphragmatic hernia > neonate
+rosc, return of spontaneous circulation > cpr
+ohca, out of hospital cardiac arrest > cpr
+afib, a fib, af, atrial fibrillation
+lvh, left ventricular hypertrophy
+lima, ima, internal mammary
+intracranial hemorrhage, ich, ivh, intraventricular hemorrhage, head bleed, brain bleed > bleeding, brain
+ebv, estimated blood volume
+vco2, co2 production, carbon dioxide production > co2
+oncotic pressure, colloid osmotic pressure, colloid oncotic pressure
+citrate, acd, acda
+methylene blue, meth blue
 elso, extracorporeal life support organization
 sts, society of thoracic surgeons
 eacts
@@ -254,7 +293,7 @@ pediatric, peds, pedi, child, children, kid, congenital
 neonate, neonatal, newborn, infant, baby > pediatric
 pregnancy, pregnant, obstetric, parturient, fetal, fetus
 obesity, obese, bariatric, overweight, bmi
-age, elderly, older, geriatric
+age, elderly, old, older, geriatric
 urine, urinary, uop, diuresis, oliguria, pee > kidney
 liver, hepatic
 brain, cerebral, neurologic, neurological, neuro, cns
@@ -268,7 +307,7 @@ oxygen, o2
 saturation, sat, spo2, sao2
 temperature, temp
 cooling, cold > temperature
-warm > temperature
+warm, hot > temperature
 air, bubble
 vacuum, vac
 flow, lpm
@@ -305,6 +344,26 @@ alarm, alert
 sensor, detector
 kg, kilo, kilogram
 french, fr
+rpm, revolutions per minute
+checklist, check list
+imaging, scan, scanner, radiology
+emr, ehr, electronic medical record, electronic health record, electronic record > documentation
+uninterruptible power supply > power
+inline, in line
+abdomen, abdominal, belly
+disposal, dispose, discard, throw away, thrown away
+spill, spillage
+expiry, expire, expiration, shelf life
+height, tall
+weight, weigh
+calculation, calculate, work out, formula
+error, mistake
+emergency, emergent, urgent, crash
+infection, sepsis, septic, septicemia, bacteremia
+immunosuppression, immunocompromised
+mortality, death, dying
+restrictive, conservative
+laboratory, lab
 infusion, infuse, drip, gtt
 dose, dosage, redose
 difference, gradient

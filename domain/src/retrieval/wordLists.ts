@@ -27,12 +27,13 @@ export const GENERIC_WORDS = createWordSet(`
   work adjust ask cause detail different duration early important info information interval issue late list manage
   method next overview plan precaution problem process question reason sign situation size technique therapy tip
   troubleshoot upper useful pt pts repeat extra guided based today tomorrow tonight suddenly think find last
-  minimize
+  minimize actual ahead already away back bit bring close couple deal enough fine fix great leave little middle
+  never possible pretty safely see seem soon stay stuck sure totally touch turn twice wait worry wrong
 `);
 
 /** Forms of perfusion concepts that are also everyday words. They mark a question as clinical only in capitals. */
 export const AMBIGUOUS_WORDS = createWordSet(`
   act acting acts ai ar arch bis bypass chatter ci circuit circuits clamp cp crit hit hits map maps neo pa prime
   primed primes priming rap retro retrograde sweep tee toe va vent venting crank drain k pe ra swan stroke separate
-  separation sugar termination ventilation
+  separation sugar termination ventilation balloon cone ct af oi lima religious
 `);

@@ -3,7 +3,7 @@ export interface Bm25Index<Document> {
   addDocument(document: Document, terms: string[]): void;
   removeDocument(document: Document): void;
   hasTerm(term: string): boolean;
-  /** Calls `onMatch` with each document that has `term`, and its BM25+ score. */
+  /** Calls `onMatch` with each document that has `term`, and its BM25 score. */
   scoreTerm(term: string, onMatch: (document: Document, score: number) => void): void;
 }
 
@@ -12,10 +12,9 @@ interface IndexEntry<Document> {
   distinctTerms: string[];
 }
 
-// The BM25+ parameters k1, b and delta.
+// The BM25 parameters k1 and b.
 const FREQUENCY_SATURATION = 1.2;
 const LENGTH_NORMALIZATION = 0.7;
-const MIN_FREQUENCY_SCORE = 0.5;
 
 export function createBm25Index<Document>(): Bm25Index<Document> {
   const entryByDocument = new Map<Document, IndexEntry<Document>>();
@@ -58,7 +57,7 @@ export function createBm25Index<Document>(): Bm25Index<Document> {
         const lengthFactor = 1 + LENGTH_NORMALIZATION * (distinctTerms.length / averageLength - 1);
         const frequencyScore =
           (frequency * (FREQUENCY_SATURATION + 1)) / (frequency + FREQUENCY_SATURATION * lengthFactor);
-        onMatch(document, inverseDocumentFrequency * (MIN_FREQUENCY_SCORE + frequencyScore));
+        onMatch(document, inverseDocumentFrequency * frequencyScore);
       });
     },
   };

@@ -15,6 +15,7 @@ import {
 import {
   hasUnknownTerm,
   isGenericTerm,
+  isKeyTerm,
   SUPPORT_TYPE_GROUPS,
   UBIQUITOUS_NAMES,
   type Query,
@@ -41,10 +42,9 @@ const MAX_GUIDELINE_COUNT = 3;
 const MAX_KEY_POINT_COUNT = 8;
 const MAX_FURTHER_READING_COUNT = 2;
 const MIN_SCORE_RATIO = 0.4;
-const MIN_SUBJECT_COVERAGE = 0.6;
+const MIN_SUBJECT_COVERAGE = 0.5;
 
-/** A vocabulary concept says more about a question's subject than an unlisted word does. */
-const SUBJECT_WEIGHT_BY_CATEGORY = { perfusion: 2, general: 2, unlisted: 1, generic: 0 };
+const KEY_TERM_FACTOR = 2;
 
 // The catalog writes the test as "ACT", so this is the verb.
 const VERB_ACT_PATTERN = /\bact\b/g;
@@ -133,8 +133,9 @@ function isCitable(query: Query, { passage, matchedNames }: GuidelineMatch): boo
   const subjectTerms = query.terms.filter((term) => isSubjectTerm(term) && !term.isUnknown);
   if (!passage.keyPoint || !subjectTerms.some((term) => passage.textNames.has(term.name))) return false;
   const matchedCount = query.terms.filter((term) => matchedNames.includes(term.name)).length;
-  if (!query.isClinical && (hasUnknownTerm(query) || matchedCount < Math.min(2, query.terms.length)))
-    return false;
+  // Without a perfusion term the question may be off topic, more likely so if it has an unknown word.
+  const minMatchedCount = hasUnknownTerm(query) ? 3 : Math.min(2, query.terms.length);
+  if (!query.isClinical && matchedCount < minMatchedCount) return false;
   return [subjectTerms, subjectTerms.filter((term) => !term.isInherited)].some(
     (terms) => getSubjectCoverage(terms, matchedNames) > MIN_SUBJECT_COVERAGE,
   );
@@ -145,7 +146,7 @@ function getSubjectCoverage(terms: QueryTerm[], matchedNames: string[]): number 
   let totalWeight = 0;
   let matchedWeight = 0;
   for (const term of terms) {
-    const weight = term.weight * SUBJECT_WEIGHT_BY_CATEGORY[term.category];
+    const weight = term.weight * (isKeyTerm(term) ? KEY_TERM_FACTOR : 1);
     totalWeight += weight;
     if (matchedNames.includes(term.name)) matchedWeight += weight;
     else if (term.broaderNames.some((name) => matchedNames.includes(name))) matchedWeight += weight / 2;

@@ -22,7 +22,7 @@ export interface PassageIndex<Passage> {
 }
 
 /** Added to the weight that a title has as part of each of its passages. */
-const TITLE_BOOST = 0.6;
+const TITLE_BOOST = 0.4;
 const RELATED_TERM_WEIGHT = 0.35;
 
 export function createPassageIndex<Passage extends IndexedPassage>(): PassageIndex<Passage> {
@@ -67,14 +67,7 @@ export function createPassageIndex<Passage extends IndexedPassage>(): PassageInd
 
     searchPassages(questions) {
       const query = buildQuery(questions, { dictionary, isIndexed: textIndex.hasTerm });
-      const totalWeight = sumWeights(query.terms);
-      const matches = listMatches(query.terms);
-      for (const match of matches) {
-        // A passage that has every term scores double.
-        const matchedTerms = query.terms.filter((term) => match.matchedNames.includes(term.name));
-        match.score *= 1 + sumWeights(matchedTerms) / totalWeight;
-      }
-      return { query, matches: matches.sort((first, second) => second.score - first.score) };
+      return { query, matches: listMatches(query.terms).sort((first, second) => second.score - first.score) };
     },
   };
 }
@@ -86,10 +79,6 @@ export function dropWeakMatches<Passage>(
 ): PassageMatch<Passage>[] {
   const minScore = (matches[0]?.score ?? 0) * minScoreRatio;
   return matches.filter((match) => match.score >= minScore);
-}
-
-export function sumWeights(terms: QueryTerm[]): number {
-  return terms.reduce((sum, term) => sum + term.weight, 0);
 }
 
 function getSearchWeights(terms: QueryTerm[]): Map<string, number> {

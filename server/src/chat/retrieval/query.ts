@@ -21,7 +21,6 @@ interface QueryContext {
 
 interface ParsedQuestion extends Query {
   isFollowUp: boolean;
-  isOffTopic: boolean;
 }
 
 /** Mutually exclusive types of support. A statement about one does not answer a question about the other. */
@@ -33,9 +32,23 @@ export const SUPPORT_TYPE_GROUPS = [
 /** Terms that nearly every perfusion document has. */
 export const UBIQUITOUS_NAMES = ['cpb', 'perfusion', 'pump', 'blood'];
 
+/** Concepts that apply to any subject: "myocardial protection" is no match for "kidney protection". */
+export const QUALIFIER_NAMES = [
+  'protection',
+  'failure',
+  'indication',
+  'reaction',
+  'resistance',
+  'setup',
+  'initiation',
+];
+
+const POPULATION_NAMES = ['pediatric', 'neonate', 'pregnancy'];
+
 const MAX_QUESTION_COUNT = 3;
 const MAX_WORD_COUNT = 160;
-const GENERIC_TERM_WEIGHT = 0.3;
+export const FULL_TERM_WEIGHT = 1;
+const GENERIC_TERM_WEIGHT = 0.5;
 const UBIQUITOUS_TERM_WEIGHT = 0.5;
 const GENERAL_TERM_WEIGHT = 0.75;
 const PREVIOUS_QUESTION_WEIGHT = 0.6;
@@ -47,7 +60,7 @@ const FOLLOW_UP_PATTERN =
 
 /**
  * Builds the query for the last of `questions`, which are in the order asked. A follow-up also gets the terms of
- * the questions that it continues, at a lower weight. An off-topic question gets no terms.
+ * the questions that it continues, at a lower weight.
  */
 export function buildQuery(questions: string[], context: QueryContext): Query {
   const termByName = new Map<string, QueryTerm>();
@@ -55,7 +68,6 @@ export function buildQuery(questions: string[], context: QueryContext): Query {
   let questionWeight = 1;
   for (const text of questions.slice(-MAX_QUESTION_COUNT).reverse()) {
     const question = parseQuestion(text, context);
-    if (question.isOffTopic) break;
     isClinical ||= question.isClinical;
     // "And on ECMO?" replaces the "CPB" of the question before it.
     const replacedNames = SUPPORT_TYPE_GROUPS.filter((group) =>
@@ -96,6 +108,10 @@ function parseQuestion(text: string, { dictionary, isIndexed }: QueryContext): P
     perfusionTerms.some(
       (term) => unknownCount === 0 || !AMBIGUOUS_WORDS.has(term.text) || isInCapitals(term),
     );
+  const hasFollowUpForm =
+    (FOLLOW_UP_PATTERN.test(text) && perfusionTerms.length <= 2 && subjectTerms.length <= 3) ||
+    (!isClinical && unknownCount === 0 && subjectTerms.length <= 1);
+  const mayBeOffTopic = !isClinical && unknownCount > 1 && unknownCount >= subjectTerms.length / 2;
 
   return {
     terms: terms.map((term) => ({
@@ -105,21 +121,23 @@ function parseQuestion(text: string, { dictionary, isIndexed }: QueryContext): P
       isUnknown: unknownTerms.includes(term),
     })),
     isClinical,
-    isFollowUp:
-      (FOLLOW_UP_PATTERN.test(text) && perfusionTerms.length <= 2 && subjectTerms.length <= 3) ||
-      (!isClinical && unknownCount === 0 && subjectTerms.length <= 1),
-    isOffTopic: !isClinical && unknownCount > 1 && unknownCount >= subjectTerms.length / 2,
+    isFollowUp: hasFollowUpForm && !mayBeOffTopic,
   };
 }
 
 function getTermWeight(term: Term): number {
   if (isGenericTerm(term)) return GENERIC_TERM_WEIGHT;
   if (UBIQUITOUS_NAMES.includes(term.name)) return UBIQUITOUS_TERM_WEIGHT;
-  return term.category === 'general' ? GENERAL_TERM_WEIGHT : 1;
+  return term.category === 'general' && !isKeyTerm(term) ? GENERAL_TERM_WEIGHT : FULL_TERM_WEIGHT;
 }
 
 export function hasUnknownTerm(query: Query): boolean {
   return query.terms.some((term) => term.isUnknown);
+}
+
+/** True for a term that decides what a question is about: a perfusion concept, a qualifier or a population. */
+export function isKeyTerm({ category, name }: Term): boolean {
+  return category === 'perfusion' || QUALIFIER_NAMES.includes(name) || POPULATION_NAMES.includes(name);
 }
 
 export function isGenericTerm(term: Term): boolean {

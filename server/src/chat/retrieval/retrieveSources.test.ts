@@ -29,6 +29,7 @@ describe('searchItems', () => {
     [['Heparin dose?', 'and in children?'], 'pediatric'],
     [['Heparin dose?', 'and in children?', 'why?'], 'pediatric'],
     [['Heparin dose?', 'Which RBCs go in the prime?'], 'prime'],
+    [['Does the cocktail for a tiny toddler sit at room temperature?'], 'prime'],
     [['garage passcode'], 'parking'],
     [['Where do I park?'], 'parking'],
   ])('ranks first for %j: %s', async (questions, expectedId) => {
@@ -91,6 +92,7 @@ describe('retrieveGuidelines', () => {
   it.each([
     'Target MAP on CPB?',
     'Target ACT on ECMO?',
+    'Target ACT in children?',
     'oxygenator failure',
     'how do we trial off vv',
     'Which cardioplegia on bypass?',

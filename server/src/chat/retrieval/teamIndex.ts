@@ -1,14 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { AnswerSource } from '@primed/domain';
-import {
-  createPassageIndex,
-  dropWeakMatches,
-  sumWeights,
-  type IndexedPassage,
-  type PassageMatch,
-} from './passageIndex';
+import { createPassageIndex, dropWeakMatches, type IndexedPassage, type PassageMatch } from './passageIndex';
 import { joinPassages, splitPassages, type TextPassage } from './passages';
-import { hasUnknownTerm, isGenericTerm, UBIQUITOUS_NAMES, type Query, type QueryTerm } from './query';
+import { selectRelevantMatches } from './teamRelevance';
 
 export type UnnumberedSource = Omit<AnswerSource, 'citationIndex'>;
 
@@ -44,21 +38,8 @@ const MAX_ITEM_COUNT = 8;
 const ITEM_LIMITS = { sourceCount: 2, textLength: 2400 };
 const FIRST_ITEM_LIMITS = { sourceCount: 4, textLength: 5600 };
 
-const MIN_SUBJECT_COVERAGE = 0.5;
-const MIN_ITEM_SCORE_RATIO = 0.2;
 const MIN_PAGE_SCORE_RATIO = 0.6;
 const PASSAGES_PER_EVENT_LOOP_TURN = 25;
-
-/** Concepts that apply to any subject: "myocardial protection" is no match for "kidney protection". */
-const QUALIFIER_NAMES = [
-  'protection',
-  'failure',
-  'indication',
-  'reaction',
-  'resistance',
-  'setup',
-  'initiation',
-];
 
 export function createTeamIndex(teamId: string): TeamIndex {
   const passageIndex = createPassageIndex<ItemPassage>();
@@ -82,7 +63,8 @@ export function createTeamIndex(teamId: string): TeamIndex {
 
     searchItems(questions, pinnedItemId) {
       const { query, matches } = passageIndex.searchPassages(questions);
-      const itemIds = new Set([...(pinnedItemId ? [pinnedItemId] : []), ...rankItemIds(query, matches)]);
+      const rankedItemIds = selectRelevantMatches(query, matches).map((match) => match.passage.itemId);
+      const itemIds = new Set([...(pinnedItemId ? [pinnedItemId] : []), ...rankedItemIds]);
       return [...itemIds]
         .filter((itemId) => passagesByItemId.has(itemId))
         .slice(0, MAX_ITEM_COUNT)
@@ -123,25 +105,6 @@ function splitItem({ id, title, body, version, pages }: TeamItem): ItemPassage[]
     index,
     text: passage.context + passage.content,
   }));
-}
-
-function rankItemIds(query: Query, matches: PassageMatch<ItemPassage>[]): string[] {
-  const contentTerms = query.terms.filter((term) => !isGenericTerm(term));
-  const specificTerms = contentTerms.filter((term) => !UBIQUITOUS_NAMES.includes(term.name));
-  const subjectTerms = specificTerms.length > 0 ? specificTerms : contentTerms;
-  const relevantMatches = matches.filter((match) => isRelevant(query, subjectTerms, match.matchedNames));
-  return dropWeakMatches(relevantMatches, MIN_ITEM_SCORE_RATIO).map((match) => match.passage.itemId);
-}
-
-/** A question that may be off topic must match in half of its subject. Any other, in more than a qualifier. */
-function isRelevant(query: Query, subjectTerms: QueryTerm[], matchedNames: string[]): boolean {
-  const matchedTerms = subjectTerms.filter((term) =>
-    [term.name, ...term.broaderNames].some((name) => matchedNames.includes(name)),
-  );
-  const coverage = sumWeights(matchedTerms) / sumWeights(subjectTerms);
-  if (coverage >= MIN_SUBJECT_COVERAGE) return true;
-  const mayBeOffTopic = !query.isClinical && hasUnknownTerm(query);
-  return !mayBeOffTopic && matchedTerms.some((term) => !QUALIFIER_NAMES.includes(term.name));
 }
 
 /** Returns one source for each of the item's best pages, with the best passages that fit `limits`. */
