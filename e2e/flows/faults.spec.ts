@@ -1,4 +1,12 @@
-import { attachPhotos, FOOTER, getQuestionField, sendQuestion, test } from '../support/askSteps';
+import { startLoopbackModel } from '@primed/dev/loopbackModel';
+import {
+  attachPhotos,
+  connectModel,
+  FOOTER,
+  getQuestionField,
+  sendQuestion,
+  test,
+} from '../support/askSteps';
 import { expect } from '../support/fixtures';
 import { openTab, tapButton } from '../support/gestures';
 
@@ -81,19 +89,22 @@ test('an answer keeps its partial text when the server is killed during the stre
   await expect(page.getByText('Keep the ACT above 480 seconds')).toBeVisible();
 });
 
-test('an unreachable model gives a failed answer with Retry', async ({
+test('an unreachable model gives a failed answer that Retry completes', async ({
   page,
   backend,
   launchApp,
-  waitForModelRequest,
 }) => {
+  const model = await startLoopbackModel(() => {});
+  await connectModel(backend, model);
   await launchApp(await backend.createAccount());
+  await model.close();
   await sendQuestion(page, 'Target ACT on CPB?');
-
-  (await waitForModelRequest()).response.destroy();
-
   await expect(page.getByText('The assistant isn’t available right now.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeEnabled();
+
+  await backend.restartServer();
+  await tapButton(page, 'Retry');
+
+  await expect(page.getByText(FOOTER)).toBeVisible();
 });
 
 test('a case logged behind a captive portal syncs once the portal is gone', async ({

@@ -10,11 +10,7 @@ export const test = baseTest.extend({
   async waitForModelRequest({ backend }, provide) {
     const replies = [];
     const model = await startLoopbackModel((reply) => replies.push(reply));
-    await backend.restartServer({
-      ASSISTANT_BASE_URL: model.baseUrl,
-      ASSISTANT_MODEL: 'loopback',
-      ASSISTANT_API_KEY: 'unused',
-    });
+    await connectModel(backend, model);
     await provide(async () => {
       await expect.poll(() => replies.length).toBeGreaterThan(0);
       return replies.shift();
@@ -23,6 +19,14 @@ export const test = baseTest.extend({
     await backend.restartServer();
   },
 });
+
+export function connectModel(backend, model) {
+  return backend.restartServer({
+    ASSISTANT_BASE_URL: model.baseUrl,
+    ASSISTANT_MODEL: 'loopback',
+    ASSISTANT_API_KEY: 'unused',
+  });
+}
 
 export function getQuestionField(page) {
   return page.getByRole('textbox', { name: 'Question' });

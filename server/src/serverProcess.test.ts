@@ -1,8 +1,13 @@
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { REPOSITORY_DIRECTORY } from '@primed/dev/environment';
 import { startServerProcess } from '@primed/dev/serverProcess';
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { runCleanup } from './cleanup';
 import { startDatabaseProxy } from './testing/databaseProxy';
 import { buildRecord, JPEG_BYTES, syncRecords } from './testing/fixtures';
 import { setUpTestServer } from './testing/setUpTestServer';
@@ -48,6 +53,47 @@ describe('two server processes', () => {
     const response = await fetch(url + upload.url, { headers: account.headers });
 
     expect(Buffer.from(await response.arrayBuffer())).toEqual(JPEG_BYTES);
+  });
+});
+
+describe('a killed server process', () => {
+  const POLL_OPTIONS = { timeout: 20_000 };
+  const listPartialFiles = () => readdir(join(testServer.mediaDirectory, 'partial'));
+
+  async function listBlockedRecordWrites() {
+    const query = sql`SELECT FROM pg_locks WHERE relation = 'records'::regclass AND NOT granted`;
+    return (await query.execute(testServer.database)).rows;
+  }
+
+  it('leaves nothing of the push that it was writing', async () => {
+    const { account, pushRecord, stop } = await startChildServer();
+
+    await testServer.database.transaction().execute(async (transaction) => {
+      await sql`LOCK TABLE records IN SHARE MODE`.execute(transaction);
+      pushRecord(buildRecord('case')).catch(() => {});
+      await expect.poll(listBlockedRecordWrites, POLL_OPTIONS).toHaveLength(1);
+      await stop('SIGKILL');
+    });
+
+    const nextRecord = buildRecord('case');
+    const { records } = await syncRecords(account, [nextRecord]);
+    expect(records).toMatchObject([{ id: nextRecord.id, revision: 1 }]);
+  });
+
+  it('leaves the upload that it was receiving to the cleanup', async () => {
+    const { account, url, stop } = await startChildServer();
+    const headers = { ...account.headers, 'content-type': 'multipart/form-data; boundary=boundary' };
+    const body = new PassThrough();
+    body.write('--boundary\r\nContent-Disposition: form-data; name="file"; filename="file"\r\n\r\n');
+    body.write(JPEG_BYTES);
+    fetch(`${url}/media`, { method: 'POST', headers, body, duplex: 'half' }).catch(() => {});
+    await expect.poll(listPartialFiles, POLL_OPTIONS).toHaveLength(1);
+
+    await stop('SIGKILL');
+    testServer.clock.advanceMinutes(61);
+    await runCleanup(testServer.dependencies);
+
+    expect(await listPartialFiles()).toEqual([]);
   });
 });
 
