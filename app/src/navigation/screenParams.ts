@@ -1,9 +1,9 @@
-import type { MediaType, SharedItemKind } from '@primed/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { AskParams } from '../screens/ask/routes';
 import type { CertificationParams } from '../screens/certification/routes';
+import type { FileParams } from '../screens/files/routes';
 import type { GuidelineParams } from '../screens/guidelines/routes';
 import type { LogbookParams } from '../screens/logbook/routes';
 import type { NoteParams } from '../screens/notes/routes';
@@ -22,19 +22,9 @@ export type TabParams = Record<
 
 export type ScreenParams = Record<TabName, undefined> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  History: undefined;
-  Guidelines: undefined;
-  CaseForm: { caseId?: string; duplicatedCaseId?: string } | undefined;
-  Stats: undefined;
-  CaseImport: undefined;
-  NoteEditor: { noteId: string; folderId?: string | null };
-  FileViewer: { fileUrl: string; mimeType: MediaType; title: string; pageNumber?: number };
-  Team: { teamId: string };
-  TeamMembers: { teamId: string };
-  SharedItem: { itemId: string };
-  SharedItemEditor: { teamId: string; kind: SharedItemKind; itemId?: string };
 } & AskParams &
   CertificationParams &
+  FileParams &
   GuidelineParams &
   LogbookParams &
   NoteParams &

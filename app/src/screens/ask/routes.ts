@@ -2,7 +2,7 @@ import type { ScreenComponents } from '../../navigation/screenParams';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { AskScreen } from './AskScreen';
 
-export type AskParams = Record<never, never>;
+export type AskParams = { History: undefined };
 
 export const TAB_SCREENS: ScreenComponents = { Ask: AskScreen, History: HistoryScreen };
 export const FULL_SCREENS: ScreenComponents = {};

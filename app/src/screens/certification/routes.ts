@@ -6,6 +6,7 @@ import { CertificationGoalScreen } from './CertificationGoalScreen';
 import { CertificationScreen } from './CertificationScreen';
 
 export type CertificationParams = {
+  CaseImport: undefined;
   /** Opens the period that contains `date`, by default today. */
   Certification: { date: string } | undefined;
   CertificationGoal: undefined;

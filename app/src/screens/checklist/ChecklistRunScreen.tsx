@@ -14,7 +14,7 @@ import type { ChecklistRun } from '../../database/checklistRuns';
 import { useAppNavigation, type ScreenProps } from '../../navigation/screenParams';
 import { formatRecentTime } from '../sharedItem/itemText';
 import { MissingItem } from '../sharedItem/MissingItem';
-import { ScreenFooter } from '../sharedItem/ScreenFooter';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { LocalOnlyNote } from './LocalOnlyNote';
 import { RunProgress } from './RunProgress';
 import { RunStepRow, type StepStatus } from './RunStepRow';

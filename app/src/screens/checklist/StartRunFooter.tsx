@@ -12,7 +12,7 @@ import { useLocalMutation } from '../../hooks/useLocalMutation';
 import { joinDetails } from '../../localization/formatters';
 import { useAppNavigation } from '../../navigation/screenParams';
 import { confirmAction } from '../../store/overlayStore';
-import { ScreenFooter } from '../sharedItem/ScreenFooter';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { formatRunProgress, formatRunStart } from './runText';
 import { useResumableRun } from './useChecklistRuns';
 

@@ -10,17 +10,15 @@ import TestTube from 'lucide-react-native/icons/test-tube';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createStyles } from '../../constants/theme';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { HighlightedTerms } from '../sources/HighlightedTerms';
 import { formatIssuer } from './formatIssuer';
-
-/** In a narrower window, or with larger text, an icon would truncate most titles. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 const TOPIC_ICONS: Record<GuidelineTopic, LucideIcon> = {
   cpb: HeartPulse,
@@ -42,14 +40,14 @@ interface GuidelineRowProps {
 export function GuidelineRow({ result, query, onPress }: GuidelineRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { guideline, matchingKeyPoints } = result;
   const [mainTopic = 'cpb'] = guideline.topics;
   const [firstMatch, ...otherMatches] = matchingKeyPoints;
   return (
     <View>
       <ListRow
-        icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? TOPIC_ICONS[mainTopic] : undefined}
+        icon={isNarrow ? undefined : TOPIC_ICONS[mainTopic]}
         title={guideline.shortTitle}
         subtitle={formatIssuer(guideline)}
         subtitleLineCount={2}

@@ -11,6 +11,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { openWebPage } from '../../components/markdown/openWebPage';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -111,7 +112,7 @@ function OriginalLink({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <View style={styles.footer}>
+    <ScreenFooter>
       {isOnline ? (
         <Button
           variant="tonal"
@@ -122,7 +123,7 @@ function OriginalLink({ url }: { url: string }): ReactNode {
       ) : (
         <Banner icon={WifiOff} tone="neutral" message={t('guidelines.originalOffline')} />
       )}
-    </View>
+    </ScreenFooter>
   );
 }
 
@@ -130,5 +131,4 @@ const styles = StyleSheet.create({
   heading: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   topics: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: SPACING.xs },
   citation: { gap: SPACING.sm, padding: 14 },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

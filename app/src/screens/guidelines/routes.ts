@@ -3,6 +3,7 @@ import { GuidelineScreen } from './GuidelineScreen';
 import { GuidelinesScreen } from './GuidelinesScreen';
 
 export type GuidelineParams = {
+  Guidelines: undefined;
   /** The key points that occur in `passage` come first, with the terms of `query` highlighted. */
   Guideline: { guidelineId: string; passage?: string; query?: string };
 };

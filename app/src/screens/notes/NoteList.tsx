@@ -112,7 +112,6 @@ export function NoteList({
       renderItem={renderItem}
       keyExtractor={(item) => item.id}
       getItemType={(item) => item.section}
-      keyboardShouldPersistTaps="handled"
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
       ListFooterComponent={notes.length === 0 ? emptyState : null}

@@ -12,7 +12,7 @@ import { restoreVersion, type VersionReference } from '../../services/sharedItem
 import { useAccount } from '../../store/AuthContext';
 import { useIsOnline } from '../../store/connectivityStore';
 import { confirmAction } from '../../store/overlayStore';
-import { ScreenFooter } from './ScreenFooter';
+import { ScreenFooter } from '../../components/ScreenFooter';
 
 export function RestoreFooter({
   reference,

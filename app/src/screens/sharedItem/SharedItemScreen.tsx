@@ -25,7 +25,7 @@ import { EditStatus } from './EditStatus';
 import { ItemContent, ItemHeading } from './ItemContent';
 import { formatLocalByline } from './itemText';
 import { MissingItem } from './MissingItem';
-import { ScreenFooter } from './ScreenFooter';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { useItemActions } from './useItemActions';
 import { useLastReadContent } from './useLastReadContent';
 import { useToday } from './useToday';

@@ -1,3 +1,4 @@
+import type { SharedItemKind } from '@primed/domain';
 import type { ScreenComponents } from '../../navigation/screenParams';
 import type { ItemReference, VersionReference } from '../../services/sharedItems/itemVersions';
 import { ChecklistRunScreen } from '../checklist/ChecklistRunScreen';
@@ -9,6 +10,8 @@ import { ItemVersionScreen } from './ItemVersionScreen';
 import { SharedItemScreen } from './SharedItemScreen';
 
 export type SharedItemParams = {
+  SharedItem: { itemId: string };
+  SharedItemEditor: { teamId: string; kind: SharedItemKind; itemId?: string };
   SharedItemHistory: ItemReference;
   SharedItemVersion: VersionReference;
   ChecklistRun: { runId: string };

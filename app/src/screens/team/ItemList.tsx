@@ -56,8 +56,6 @@ export function ItemList({
             </CardSegment>
           )}
           ListFooterComponent={<AvailabilityFooter team={team} />}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
           refreshControl={<SyncRefreshControl />}
           contentContainerStyle={styles.content}
           onEndReached={loadNextPage}

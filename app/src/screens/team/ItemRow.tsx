@@ -11,7 +11,7 @@ import { joinDetails, toLocalDate } from '../../localization/formatters';
 import { useAppNavigation } from '../../navigation/screenParams';
 import { ITEM_KIND_ICONS } from './itemKinds';
 import { formatItemDetails } from './teamText';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useItemMenu } from './useItemMenu';
 
 interface ItemRowProps {

@@ -11,7 +11,7 @@ import { SPACING } from '../../constants/layout';
 import type { CachedTeam } from '../../database/teams';
 import { formatCount, joinDetails } from '../../localization/formatters';
 import { formatTeamDetails } from './teamText';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 
 export function TeamCard({ team, onPress }: { team: CachedTeam; onPress(): void }): ReactNode {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { TeamScreen } from './TeamScreen';
 import { TeamsScreen } from './TeamsScreen';
 
 export type TeamParams = {
+  Team: { teamId: string };
+  TeamMembers: { teamId: string };
   JoinTeam: undefined;
   TeamInvites: { teamId: string };
 };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBottomInset } from '../../components/Screen';
-import { SPACING } from '../../constants/layout';
+import { useBottomInset } from './Screen';
+import { SPACING } from '../constants/layout';
 
 /** Holds a screen's main action below its scrolling content. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
