@@ -1,4 +1,11 @@
-import { getHeaderKey, getHeaderUnit, HEADER_ALIASES, isPatientIdentifierHeader } from './headerCell';
+import {
+  getHeaderKey,
+  getHeaderUnit,
+  HEADER_ALIASES,
+  isClockHeader,
+  isPatientIdentifierHeader,
+} from './headerCell';
+import { findKeywordField } from './headerKeywords';
 import { parseFlag, parseProcedureType } from './labelCell';
 import type { Row } from './rows';
 import { parseTextCell } from './textCell';
@@ -93,6 +100,12 @@ function proposeFields(profiles: ColumnProfile[]): (CaseField | null)[] {
   const hasTypeColumn = fields.includes('procedureType');
   assignField('operationName', 'procedure proc', (profile) => hasTypeColumn || hasOperationNames(profile));
   assignField('operationName', HEADER_ALIASES.procedureType, hasOperationNames);
+
+  for (const [index, profile] of profiles.entries()) {
+    if (fields[index] || profile.isPatientIdentifier || isClockHeader(profile.header)) continue;
+    const field = findKeywordField(profile.header, profile.values);
+    if (field && !fields.includes(field) && matchesValues(field, profile)) fields[index] = field;
+  }
   return fields;
 }
 

@@ -6,7 +6,7 @@ export const HEADER_ALIASES: Record<CaseField, string> = {
   date: 'casedate surgerydate datesurgery proceduredate dateprocedure operationdate dateoperation date datecase opdate ordate servicedate dateservice dateperformed dos opdatum datum fecha data startdate day',
   procedureType:
     'proceduretype casetype type typeprocedure typecase proctype supporttype typesupport perfusiontype activitytype support modality ecmotype ecmomode mode casecategory category activity typ verfahren procedure proc',
-  role: 'role myrole caserole perfusionistrole perfusionrole primaryassist primarysecondary position rolle funktion rol ruolo',
+  role: 'role myrole caserole perfusionistrole perfusionrole primaryassist primaryorassist primarysecondary position rolle funktion rol ruolo',
   cpbMinutes:
     'cpb bypass pump cardiopulmonarybypass oncpb onbypass onpump pumprun cpbt perfusion ecc cec ekz hlm bypasszeit hlmzeit ekzzeit',
   crossClampMinutes:
@@ -16,22 +16,22 @@ export const HEADER_ALIASES: Record<CaseField, string> = {
   lowestTempC:
     'lowesttemp lowtemp nadirtemp tempnadir templowest templow minimumtemp lowestcoretemp coldesttemp temp coretemp patienttemp tiefstetemp',
   operationName:
-    'operation surgery surgicalprocedure procedureperformed primaryprocedure operationperformed proceduredescription operationtype surgerytype typesurgery op eingriff intervention procedures',
+    'operation surgery surgicalprocedure operativeprocedure procedureperformed primaryprocedure operationperformed proceduredescription operationtype typeoperation surgerytype typesurgery op eingriff intervention repair procedures',
   hospital:
     'hospital facility institution clinicalsite hospitalsite center centre site location klinik krankenhaus hopital',
   surgeon:
-    'surgeon surgeons primarysurgeon attendingsurgeon attending consultantsurgeon consultant physician doctor chirurg operateur chirurgien',
+    'surgeon surgeons primarysurgeon attendingsurgeon attending consultantsurgeon consultant physician doctor dr md chirurg operateur chirurgien',
   cannulationSite:
     'cannulationsite cannulationsites cannulation sitecannulation cannulationstrategy arterialcannulation arterialcannulationsite cannulasite kanulierung',
   cardioplegia:
-    'cardioplegia cardioplegiatype typecardioplegia cardioplegiasolution plegia cpg kardioplegie cardioplegie',
+    'cardioplegia cardioplegiatype typecardioplegia cardioplegiasolution plegia cpg cpgsolution cpgtype myocardialprotection kardioplegie cardioplegie',
   isPediatric:
     'pediatric paediatric pediatriccase peds paeds ped pedi adultpeds adultpediatric adultpaediatric adultpaeds agegroup kind',
   isObserved:
     'observed observedonly observedcase primaryobserved performedobserved observedperformed pumpedobserved observer observation',
   activityCredit: 'activitycredit credit abcpcredit',
   caseRef:
-    'casereference caseref reference ref caseid casenumber caseno referencenumber refnumber refno lognumber',
+    'casereference caseref reference ref caseid casenumber caseno casenr referencenumber refnumber refno lognumber logid logbookno mycasenumber pumpcasenumber',
   notes:
     'notes note casenotes comments comment notescomments remarks bemerkung bemerkungen notizen kommentar',
 };
@@ -45,12 +45,12 @@ const CLOCK_HEADER_PATTERN =
   /\b(?:off|start(?:ed)?|stop(?:ped)?|end(?:ed)?|begin|applied|removed|released)\b|\bon(?: time| at)?(?: hh? mm)?$/;
 const IDENTIFIER_HEADER_PATTERNS = [
   /\b(?:mrn|dob|d o b|birth|birthdate|birthday|ssn|nhs|medical record|initials|geburtsdatum|fallnummer|patienten\w*)\b/,
-  /\b(?:patient|pt|hospital|record|chart|account|encounter|mr) (?:id|identifier|number|no|ref)\b/,
+  /\b(?:patient|pt|hospital|hosp|record|chart|account|encounter|mr) (?:id|identifier|number|no|ref)\b/,
   /\b(?:patient|pt)\b.*name\b/,
   /^(?:patient|pt|(?:first |last |full |given |family )?name|(?:sur|first|last|vor|nach)name)$/,
 ];
 
-function splitHeaderWords(header: string): string[] {
+export function splitHeaderWords(header: string): string[] {
   return splitWords(
     header.replace(/[a-z]{2}(?=[A-Z])|[A-Z]{2}(?=[A-Z][a-z]{2})/g, '$& ').replace(/#\s*$/, ' number'),
   );
