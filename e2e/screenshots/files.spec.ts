@@ -40,12 +40,7 @@ test('attaching photos', async ({ page, backend, launchApp }) => {
 
 test('denied camera', async ({ page, backend, launchApp }) => {
   await launchApp(await backend.createAccount());
-  // The picker's web build always grants the permission, so its camera input fails as Android's launch does.
-  await page.evaluate(() => {
-    HTMLInputElement.prototype.dispatchEvent = () => {
-      throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
-    };
-  });
+  await page.evaluate(() => localStorage.setItem('preview.isCameraDenied', 'true'));
   await tapButton(page, 'Attach photos');
   await chooseFromSheet(page, 'Take a photo');
   await page.getByRole('button', { name: 'Open Settings' }).waitFor();

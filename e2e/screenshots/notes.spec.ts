@@ -76,7 +76,11 @@ test('note editor', async ({ page, backend, launchApp }) => {
   await appendText(page, '\n\nStandards: ');
   await page.getByRole('switch', { name: 'Link' }).click();
   await submitPrompt(page, 'amsect.org', 'Save');
-  await getNoteBody(page).getByRole('link').click();
+  // The editor restores its selection when it regains the focus, which can undo an immediate click.
+  await expect(async () => {
+    await getNoteBody(page).getByRole('link').click();
+    await expect(page.getByRole('switch', { name: 'Link' })).toBeChecked({ timeout: 1000 });
+  }).toPass();
   await captureScreen(page, 'notes-editor-checklist');
   await page.getByRole('switch', { name: 'Link' }).click();
   await page.getByRole('dialog').getByText('https://amsect.org').waitFor();

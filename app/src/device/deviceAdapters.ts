@@ -40,6 +40,7 @@ export interface DeviceAdapters extends PdfViewAdapter, PrintAdapter, RichTextAd
   fileSystem: FileSystem;
   sharing: Sharing;
   signInBrowser: SignInBrowser;
+  requestCameraPermission(): Promise<{ granted: boolean }>;
   openSettings(): Promise<void>;
   /** Themes the system's own views, such as pickers and the share sheet. */
   setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;

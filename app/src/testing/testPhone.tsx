@@ -48,6 +48,7 @@ export function createTestAdapters(overrides = {}) {
     ...storage,
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     signInBrowser: { redirectUri: 'primed://auth', openPage: jest.fn(async () => null) },
+    requestCameraPermission: jest.fn(async () => ({ granted: true })),
     openSettings: jest.fn(async () => {}),
     setColorScheme: jest.fn(),
     DatePicker: jest.fn(() => null),

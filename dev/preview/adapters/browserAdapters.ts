@@ -45,5 +45,6 @@ export const browserAdapters: DeviceAdapters = {
     document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
   },
 
+  requestCameraPermission: async () => ({ granted: !localStorage.getItem('preview.isCameraDenied') }),
   openSettings: async () => alert('A phone opens its settings for Primed.'),
 };

@@ -1,3 +1,4 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { Appearance } from 'react-native';
 import type { DeviceAdapters } from '../deviceAdapters';
@@ -18,6 +19,7 @@ export const nativeAdapters: DeviceAdapters = {
   fileSystem: nativeFileSystem,
   sharing: nativeSharing,
   signInBrowser: nativeSignInBrowser,
+  requestCameraPermission: requestCameraPermissionsAsync,
   openSettings,
   setColorScheme: Appearance.setColorScheme,
   DatePicker: NativeDatePicker,

@@ -80,7 +80,6 @@ async function restartDuringCamera(Screen, NextScreen = Screen) {
 beforeEach(async () => {
   jest.clearAllMocks();
   phone = await openTestPhone();
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImageManipulator.manipulate.mockReturnValue(context);
   image.saveAsync.mockImplementation(async () => ({
     uri: await phone.adapters.writeCacheFile('encoded', JPEG),
@@ -117,7 +116,7 @@ describe('usePhotoPicker', () => {
   });
 
   it('links to Settings when the camera permission is denied', async () => {
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    phone.adapters.requestCameraPermission.mockResolvedValue({ granted: false });
     await phone.renderScreen(QuestionScreen);
     await chooseSource('Take a photo');
 

@@ -48,7 +48,7 @@ export function useFileImport({
   onLimitExceeded,
 }: FileImportOptions): FileImport {
   const { t } = useTranslation();
-  const { fileSystem, openSettings } = useDevice();
+  const { fileSystem, openSettings, requestCameraPermission } = useDevice();
   const { files, userId } = useAccount();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const requester = `${userId}:${recoveryKey ?? ''}`;
@@ -81,9 +81,9 @@ export function useFileImport({
   useEffect(() => importPendingPhotos(), []);
 
   async function openCamera(): Promise<PickedFile[]> {
-    const result = await takePhoto(requester);
-    setIsCameraDenied(result === 'permission_denied');
-    return result === 'permission_denied' ? [] : result;
+    const { granted } = await requestCameraPermission();
+    setIsCameraDenied(!granted);
+    return granted ? takePhoto(requester) : [];
   }
 
   function openCameraSettings(): void {

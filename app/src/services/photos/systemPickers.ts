@@ -4,7 +4,6 @@ import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
   type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
@@ -16,8 +15,8 @@ const REQUESTER_STORAGE_KEY = 'imagePickerRequester';
 // Each picker resolves with an empty array if the user cancels.
 // `requester` identifies the account and the feature that `recoverPendingPhotos` may give the result to.
 
-export async function takePhoto(requester: string): Promise<PickedFile[] | 'permission_denied'> {
-  if (!(await requestCameraPermissionsAsync()).granted) return 'permission_denied';
+/** Requires the camera permission. */
+export async function takePhoto(requester: string): Promise<PickedFile[]> {
   const assets = await runImagePicker(requester, () => launchCameraAsync({ mediaTypes: 'images' }));
   return assets.map(({ uri }) => ({ uri }));
 }
