@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { retrieveGuidelines } from '@primed/server/chat/retrieval/guidelineRetrieval';
 import { retrieveSources } from '@primed/server/chat/retrieval/retrieveSources';
-import { createTeamIndex, type TeamIndex } from '@primed/server/chat/retrieval/teamIndex';
+import { createTeamIndex, type TeamIndex, type TeamItem } from '@primed/server/chat/retrieval/teamIndex';
 import protocols from './protocols.json';
 
 interface LabeledQuestion {
@@ -15,7 +15,9 @@ export interface RankedQuestion {
   rank: number | null;
 }
 
-export async function buildProtocolIndex(items = protocols): Promise<TeamIndex> {
+export async function buildProtocolIndex(
+  items: Pick<TeamItem, 'id' | 'title' | 'body'>[] = protocols,
+): Promise<TeamIndex> {
   const index = createTeamIndex(randomUUID());
   for (const item of items) await index.setItem({ ...item, version: 1, pages: null });
   return index;

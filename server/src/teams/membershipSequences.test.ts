@@ -6,13 +6,15 @@ import { buildItem, createTestTeam, joinTeam } from './testing/teamFixtures';
 const testServer = await setUpTestServer();
 
 const OPERATIONS = {
-  async invite(team, actor, target) {
+  async inviteMember(team, actor, target) {
     const response = await actor.sendRequest('POST', `${team.path}/invites`);
     return response.statusCode === 201 ? joinTeam(target, response.json().code) : response;
   },
-  remove: (team, actor, target) => actor.sendRequest('DELETE', team.getMemberPath(target)),
-  promote: (team, actor, target) => actor.sendRequest('PATCH', team.getMemberPath(target), { role: 'admin' }),
-  demote: (team, actor, target) => actor.sendRequest('PATCH', team.getMemberPath(target), { role: 'member' }),
+  removeMember: (team, actor, target) => actor.sendRequest('DELETE', team.getMemberPath(target)),
+  promoteMember: (team, actor, target) =>
+    actor.sendRequest('PATCH', team.getMemberPath(target), { role: 'admin' }),
+  demoteMember: (team, actor, target) =>
+    actor.sendRequest('PATCH', team.getMemberPath(target), { role: 'member' }),
   createItem: (team, actor) => actor.sendRequest('POST', `${team.path}/items`, buildItem()),
 };
 

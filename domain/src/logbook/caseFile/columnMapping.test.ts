@@ -29,6 +29,8 @@ describe('proposed fields', () => {
     ['Pump setup time', '20', null],
     ['Lowest myocardial temp', '12', null],
     ['Assistant surgeon', 'Surgeon B', null],
+    ['DHCA flow (mL/min)', '600', null],
+    ['Case performed by', 'Perfusionist A', null],
     ['Hospital stay', '6 days', null],
     ['Case type', 'Elective', null],
     ['Bypass On', '01:15', null],

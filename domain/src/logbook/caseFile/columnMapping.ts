@@ -7,6 +7,7 @@ import {
 } from './headerCell';
 import { findKeywordField } from './headerKeywords';
 import { parseFlag, parseProcedureType } from './labelCell';
+import { isMajority } from './majority';
 import type { Row } from './rows';
 import { parseTextCell } from './textCell';
 import type { CaseField, CaseFileColumn, CaseFileOptions, ColumnUnit } from './types';
@@ -37,10 +38,6 @@ function listColumnValues(rows: Row[], columnIndex: number): string[] {
     if (values.length === INSPECTED_VALUE_COUNT) break;
   }
   return values;
-}
-
-function isMajority(values: string[], predicate: (value: string) => boolean): boolean {
-  return values.filter(predicate).length > values.length / 2;
 }
 
 function hasOperationNames({ key, values }: ColumnProfile): boolean {

@@ -1,6 +1,7 @@
 import { isDateCell } from './dateCell';
 import { splitHeaderWords } from './headerCell';
 import { parseFlag, parseProcedureType, parseRole } from './labelCell';
+import { isMajority } from './majority';
 import type { CaseField } from './types';
 
 /** Each string is a space-separated list of words. */
@@ -14,9 +15,9 @@ interface KeywordRule {
 
 const OPERATION_WORDS = 'case sx surg surgery surgical proc procedure operation operative';
 const DURATION_WORDS = 'time tm duration min mins minutes';
-const PARTIAL_DURATION_WORDS = 'pre post before after second 2 partial longest';
+const EXCLUDED_DURATION_WORDS = 'pre post before after second 2 partial longest flow';
 
-const isNumeric = (cell: string): boolean => /^\d/.test(cell);
+const startsWithDigit = (cell: string): boolean => /^\d/.test(cell);
 const isFreeText = (cell: string): boolean =>
   !/^\W*\d/.test(cell) && parseFlag(cell, 'isObserved') === undefined;
 
@@ -45,26 +46,26 @@ const KEYWORD_RULES: KeywordRule[] = [
   {
     field: 'circArrestMinutes',
     required: ['circ circulatory dhca hca', DURATION_WORDS],
-    excluded: `${PARTIAL_DURATION_WORDS} cooling temp`,
-    isValue: isNumeric,
+    excluded: `${EXCLUDED_DURATION_WORDS} cooling temp`,
+    isValue: startsWithDigit,
   },
   {
     field: 'crossClampMinutes',
     required: ['clamp clamping crossclamp xclamp xc', `${DURATION_WORDS} ao aortic`],
-    excluded: `${PARTIAL_DURATION_WORDS} side`,
-    isValue: isNumeric,
+    excluded: `${EXCLUDED_DURATION_WORDS} side`,
+    isValue: startsWithDigit,
   },
   {
     field: 'lowestTempC',
     required: ['lowest lwst low nadir min minimum coldest', 'temp temperature t'],
     excluded: 'cardioplegia plegia cpg myocardial septal water bath room arterial venous blood perfusate',
-    isValue: isNumeric,
+    isValue: startsWithDigit,
   },
   {
     field: 'cpbMinutes',
     required: ['cpb bypass pump perfus', 'time tm duration mins minutes'],
-    excluded: `${PARTIAL_DURATION_WORDS} setup prime standby left balloon`,
-    isValue: isNumeric,
+    excluded: `${EXCLUDED_DURATION_WORDS} setup prime standby left balloon`,
+    isValue: startsWithDigit,
   },
   {
     field: 'isPediatric',
@@ -93,6 +94,7 @@ const KEYWORD_RULES: KeywordRule[] = [
   {
     field: 'operationName',
     required: [OPERATION_WORDS, 'principal main actual description details performed'],
+    excluded: 'by at',
     isValue: isFreeText,
   },
 ];
@@ -104,8 +106,6 @@ export function findKeywordField(header: string, values: string[]): CaseField | 
     wordList.split(' ').some((word) => headerWords.includes(word));
   return KEYWORD_RULES.find(
     ({ required, excluded, isValue }) =>
-      required.every(hasAnyWord) &&
-      !hasAnyWord(excluded) &&
-      values.filter(isValue).length > values.length / 2,
+      required.every(hasAnyWord) && !hasAnyWord(excluded) && isMajority(values, isValue),
   )?.field;
 }
